@@ -1,0 +1,20 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      moduleNameMapper,
+      testMatch: ['<rootDir>/{src,dev,tests/acceptance}/**/*.test.{js,jsx}'],
+    },
+    {
+      displayName: 'build',
+      testEnvironment: 'node',
+      moduleNameMapper,
+      testMatch: ['<rootDir>/{plugins,scripts,tests/prebuild}/**/*.test.js'],
+    },
+  ],
+};
