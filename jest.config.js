@@ -14,7 +14,7 @@ module.exports = {
       displayName: 'build',
       testEnvironment: 'node',
       moduleNameMapper,
-      testMatch: ['<rootDir>/{plugins,scripts,tests/prebuild}/**/*.test.js'],
+      testMatch: ['<rootDir>/{plugins,scripts,targets,wear,tests/prebuild}/**/*.test.js'],
     },
   ],
 };
