@@ -1,0 +1,37 @@
+const withWearApp = require('./withWearApp');
+
+async function applyPlugin(contents, language = 'groovy') {
+  const config = withWearApp({ name: 'Sidecard', slug: 'sidecard' });
+  const { modResults } = await config.mods.android.settingsGradle({
+    ...config,
+    modRequest: {},
+    modResults: { contents, language },
+  });
+  return modResults.contents;
+}
+
+test('appends the :wear module with wear/ as its project directory', async () => {
+  const settingsGradle = await applyPlugin("include ':app'\n");
+
+  expect(settingsGradle.split('\n')).toEqual([
+    "include ':app'",
+    '',
+    "include ':wear'",
+    "project(':wear').projectDir = new File(rootDir, '../wear')",
+    '',
+  ]);
+});
+
+test('leaves settings.gradle unchanged when it already includes :wear', async () => {
+  const firstResult = await applyPlugin("include ':app'\n");
+
+  const secondResult = await applyPlugin(firstResult);
+
+  expect(secondResult).toBe(firstResult);
+});
+
+test('rejects a settings file in the Kotlin DSL', async () => {
+  await expect(applyPlugin('include(":app")\n', 'kt')).rejects.toThrow(
+    'withWearApp requires a Groovy settings.gradle, but language is "kt"',
+  );
+});
