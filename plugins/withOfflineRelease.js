@@ -1,0 +1,35 @@
+const path = require('node:path');
+
+const { withDangerousMod, XML } = require('expo/config-plugins');
+
+const RELEASE_MANIFEST = {
+  manifest: {
+    $: {
+      'xmlns:android': 'http://schemas.android.com/apk/res/android',
+      'xmlns:tools': 'http://schemas.android.com/tools',
+    },
+    'uses-permission': [
+      { $: { 'android:name': 'android.permission.INTERNET', 'tools:node': 'remove' } },
+    ],
+  },
+};
+
+/**
+ * Removes INTERNET from Android release builds. `android.blockedPermissions` would also remove it
+ * from development builds, which load their JavaScript from Metro.
+ */
+function withOfflineRelease(config) {
+  return withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const { platformProjectRoot } = modConfig.modRequest;
+      await XML.writeXMLAsync({
+        path: path.join(platformProjectRoot, 'app/src/release/AndroidManifest.xml'),
+        xml: RELEASE_MANIFEST,
+      });
+      return modConfig;
+    },
+  ]);
+}
+
+module.exports = withOfflineRelease;
