@@ -17,6 +17,12 @@ function readContactsPermission(locale) {
   return require(path.join(LOCALES_DIRECTORY, `${locale}.json`)).system.contactsPermission;
 }
 
+function createNativeStrings(locale) {
+  // Expo writes the value between double quotes in InfoPlist.strings without escaping it.
+  const escapedPrompt = readContactsPermission(locale).replaceAll('"', '\\"');
+  return { ios: { NSContactsUsageDescription: escapedPrompt } };
+}
+
 function readAppStoreId() {
   const appStoreId = process.env.APP_STORE_ID;
   if (!appStoreId) {
@@ -28,6 +34,10 @@ function readAppStoreId() {
     );
   }
   return appStoreId;
+}
+
+function declareApiUsage(category, reasonCode) {
+  return { NSPrivacyAccessedAPIType: category, NSPrivacyAccessedAPITypeReasons: [reasonCode] };
 }
 
 function createShortcutIcon(profileKind) {
@@ -47,10 +57,7 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
   locales: Object.fromEntries(
-    supportedLocales.map((locale) => [
-      locale,
-      { ios: { NSContactsUsageDescription: readContactsPermission(locale) } },
-    ]),
+    supportedLocales.map((locale) => [locale, createNativeStrings(locale)]),
   ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -59,10 +66,31 @@ module.exports = {
     supportsTablet: true,
     icon: { light: './assets/images/icon.png', tinted: './assets/images/icon-tinted.png' },
     config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      // docs/privacy.md names the code that uses each API.
+      NSPrivacyAccessedAPITypes: [
+        declareApiUsage('NSPrivacyAccessedAPICategoryUserDefaults', 'CA92.1'),
+        declareApiUsage('NSPrivacyAccessedAPICategoryFileTimestamp', 'C617.1'),
+        declareApiUsage('NSPrivacyAccessedAPICategorySystemBootTime', '35F9.1'),
+        declareApiUsage('NSPrivacyAccessedAPICategoryDiskSpace', 'E174.1'),
+      ],
+    },
   },
   android: {
     package: APPLICATION_ID,
     versionCode: 1,
+    allowBackup: false,
+    // The Expo template and the contacts and brightness plugins declare these unconditionally.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',
@@ -96,6 +124,9 @@ module.exports = {
     ],
     '@bacons/apple-targets',
     './plugins/withWearApp',
+    './plugins/withInitialQuickAction',
+    './plugins/withOfflineRelease',
+    './plugins/withDataExtractionRules',
   ],
   extra: { appStoreId: readAppStoreId() },
 };
