@@ -1,22 +1,25 @@
 const { withSettingsGradle } = require('expo/config-plugins');
 
-const INCLUDE_STATEMENT = "include ':wear'";
+// The modules are referenced rather than copied, because prebuild deletes android/ and with it any
+// edit made from Android Studio. Each directory is relative to android/.
+const GRADLE_MODULES = [
+  { name: ':wear', directory: '../wear' },
+  { name: ':watch-protocol', directory: '../modules/watch-link/android/protocol' },
+];
 
-// The module stays in wear/ rather than being copied, because prebuild deletes android/ and with
-// it any edit made from Android Studio.
-const PROJECT_DIRECTORY_STATEMENT = "project(':wear').projectDir = new File(rootDir, '../wear')";
-
-/** Returns the Groovy source `settingsGradle` with the `:wear` module included exactly once. */
-function includeWearModule(settingsGradle) {
-  if (settingsGradle.includes(INCLUDE_STATEMENT)) {
+/** Returns the Groovy source `settingsGradle` with the module `name` included exactly once. */
+function includeModule(settingsGradle, { name, directory }) {
+  const includeStatement = `include '${name}'`;
+  if (settingsGradle.includes(includeStatement)) {
     return settingsGradle;
   }
-  return `${settingsGradle.trimEnd()}\n\n${INCLUDE_STATEMENT}\n${PROJECT_DIRECTORY_STATEMENT}\n`;
+  const directoryStatement = `project('${name}').projectDir = new File(rootDir, '${directory}')`;
+  return `${settingsGradle.trimEnd()}\n\n${includeStatement}\n${directoryStatement}\n`;
 }
 
 /**
- * Adds the Wear OS app to the generated Android project. wear/build.gradle reads its application
- * id, version and signing configuration from `:app`, so none of them is written here.
+ * Adds the Wear OS app, and the library that it shares with modules/watch-link, to the generated
+ * Android project. wear/build.gradle reads its application id, version and signing from `:app`.
  */
 function withWearApp(config) {
   return withSettingsGradle(config, (modConfig) => {
@@ -26,7 +29,7 @@ function withWearApp(config) {
         `withWearApp requires a Groovy settings.gradle, but language is "${language}"`,
       );
     }
-    modConfig.modResults.contents = includeWearModule(contents);
+    modConfig.modResults.contents = GRADLE_MODULES.reduce(includeModule, contents);
     return modConfig;
   });
 }

@@ -10,7 +10,7 @@ async function applyPlugin(contents, language = 'groovy') {
   return modResults.contents;
 }
 
-test('appends the :wear module with wear/ as its project directory', async () => {
+test('appends the :wear and :watch-protocol modules with their project directories', async () => {
   const settingsGradle = await applyPlugin("include ':app'\n");
 
   expect(settingsGradle.split('\n')).toEqual([
@@ -18,6 +18,9 @@ test('appends the :wear module with wear/ as its project directory', async () =>
     '',
     "include ':wear'",
     "project(':wear').projectDir = new File(rootDir, '../wear')",
+    '',
+    "include ':watch-protocol'",
+    "project(':watch-protocol').projectDir = new File(rootDir, '../modules/watch-link/android/protocol')",
     '',
   ]);
 });
