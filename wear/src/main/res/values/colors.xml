@@ -1,0 +1,3 @@
+<resources>
+  <color name="launcher_background">#09090E</color>
+</resources>
