@@ -66,6 +66,7 @@ module.exports = {
     supportsTablet: true,
     icon: { light: './assets/images/icon.png', tinted: './assets/images/icon-tinted.png' },
     config: { usesNonExemptEncryption: false },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
