@@ -1,0 +1,1 @@
+export { SyncSheet as default } from '@/components/sync/SyncSheet';

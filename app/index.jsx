@@ -1,0 +1,1 @@
+export { PickContactScreen as default } from '@/components/welcome/PickContactScreen';

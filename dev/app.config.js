@@ -1,0 +1,7 @@
+module.exports = {
+  name: 'Sidecard',
+  slug: 'sidecard',
+  scheme: 'sidecard',
+  platforms: ['web'],
+  web: { favicon: '../assets/images/logo.png' },
+};

@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/codes/ToastHost';
+import { ConfirmationDialog } from '@/components/common/ConfirmationDialog';
+import { FlowPromptDialog } from '@/components/common/FlowPromptDialog';
+import { getOutcomeNotice } from '@/features/contact/outcomeNotice';
+import { useServices } from '@/providers/ServicesContext';
+import { useContactFlowStore } from '@/providers/StoresContext';
+
+/** Shows the questions and the outcome of Refresh contact and Change contact. */
+export function FlowFeedback() {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const outcome = useContactFlowStore((state) => state.outcome);
+  const clearOutcome = useContactFlowStore((state) => state.clearOutcome);
+
+  useEffect(() => {
+    if (!outcome || outcome.type === 'denied') {
+      return;
+    }
+    const notice = getOutcomeNotice(t, outcome);
+    if (notice && outcome.type !== 'cancelled') {
+      showToast(notice);
+    }
+    clearOutcome();
+  }, [clearOutcome, outcome, t]);
+
+  function openSettings() {
+    clearOutcome();
+    links.openSettings();
+  }
+
+  if (outcome?.type === 'denied') {
+    return (
+      <ConfirmationDialog
+        {...getOutcomeNotice(t, outcome)}
+        confirmLabel={t('common.openSettings')}
+        cancelLabel={t('common.notNow')}
+        onConfirm={openSettings}
+        onCancel={clearOutcome}
+      />
+    );
+  }
+  return <FlowPromptDialog />;
+}

@@ -1,0 +1,5 @@
+import { useContactStore } from '@/providers/StoresContext';
+
+export function useHasContact() {
+  return useContactStore((state) => state.snapshot !== null);
+}
