@@ -4,6 +4,7 @@ import com.sidecard.tests.support.CONTACT_NAME
 import com.sidecard.tests.support.TestPhone
 import com.sidecard.tests.support.TestWatch
 import com.sidecard.tests.support.blockWrites
+import com.sidecard.tests.support.buildCodesJson
 import com.sidecard.tests.support.buildPeer
 import com.sidecard.tests.support.readAllFiles
 import org.junit.Assert.assertEquals
@@ -103,7 +104,7 @@ class AcceptanceTest {
     phone = phone.relaunchApp()
     watch = watch.relaunchApp()
 
-    phone.sendCodes("t1", "work", "personal")
+    watch.receiveMessage(buildCodesJson("t1", "work", "personal"))
     exchangeMessages()
 
     assertEquals(emptyList<String>(), watch.getPageIds())
@@ -127,6 +128,17 @@ class AcceptanceTest {
 
     assertEquals(emptyList<String>(), watch.getPageIds())
     assertFalse(CONTACT_NAME in readAllFiles(temporaryDirectory.root))
+  }
+
+  @Test
+  fun `the watch ends empty when earlier codes arrive after empty codes`() {
+    phone.sendCodes("t2")
+    exchangeMessages()
+
+    watch.receiveMessage(buildCodesJson("t1", "work", "personal"))
+    exchangeMessages()
+
+    assertEquals(emptyList<String>(), watch.getPageIds())
   }
 
   @Test

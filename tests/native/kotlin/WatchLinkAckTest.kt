@@ -38,14 +38,13 @@ class WatchLinkAckTest {
   }
 
   @Test
-  fun `ignores a late ack for an earlier message`() {
+  fun `a late ack for an earlier message leaves the latest one pending`() {
     phone.sendCodes("t1", "work")
     phone.sendCodes("t2", "both")
 
     phone.receiveAck("t1")
 
-    assertNull(phone.link.getState().ackedSentAt)
-    assertEquals(emptyList<String>(), phone.events)
+    assertTrue(phone.link.getState().pending)
   }
 
   @Test
@@ -141,6 +140,6 @@ class WatchLinkAckTest {
 
     phone.link.receiveMessage("watch", """{"type":"status","sentAt":"t1"}""")
 
-    assertEquals(listOf("ack t1", "stateChange"), phone.events)
+    assertEquals("t1", phone.emittedStates.single().ackedSentAt)
   }
 }

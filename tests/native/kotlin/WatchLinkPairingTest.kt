@@ -31,16 +31,6 @@ class WatchLinkPairingTest {
   }
 
   @Test
-  fun `is unpaired without a Wearable API`() {
-    phone.transport.peers = listOf(buildPeer("watch"), buildPeer("second", hasApp = false))
-    phone.link.getState()
-
-    phone.transport.peers = null
-
-    assertEquals(emptySet<String>(), getTrueFlags(phone.link.getState()))
-  }
-
-  @Test
   fun `is unpaired after the watch is removed`() {
     phone.link.getState()
 
@@ -57,13 +47,20 @@ class WatchLinkPairingTest {
   }
 
   @Test
-  fun `a watch without the app stays paired out of range and after a relaunch`() {
+  fun `a nearby watch without the app is paired`() {
+    phone.transport.peers = listOf(buildPeer("watch", hasApp = false))
+
+    assertEquals(setOf("paired"), getTrueFlags(phone.link.getState()))
+  }
+
+  @Test
+  fun `is unpaired after a watch without the app is removed`() {
     phone.transport.peers = listOf(buildPeer("watch", hasApp = false))
     phone.link.getState()
 
-    val relaunchedPhone = phone.relaunchApp().apply { transport.peers = emptyList() }
+    phone.transport.peers = emptyList()
 
-    assertEquals(setOf("paired"), getTrueFlags(relaunchedPhone.link.getState()))
+    assertEquals(emptySet<String>(), getTrueFlags(phone.link.getState()))
   }
 
   @Test

@@ -99,9 +99,21 @@ class WatchLinkQueueTest {
   }
 
   @Test
+  fun `a retry skips the watch that has acknowledged`() {
+    phone.transport.peers = listOf(buildPeer("watch"), buildPeer("second"))
+    phone.sendCodes("t1", "work")
+    phone.receiveAck("t1")
+    phone.transport.drainMessages()
+
+    phone.sendCodes("t1", "work")
+
+    assertEquals(listOf("second"), phone.transport.sentMessages.map { it.nodeId })
+  }
+
+  @Test
   fun `empty codes leaves no contact values on disk when no watch is paired`() {
     phone.sendCodes("t1", "work")
-    phone.transport.peers = null
+    phone.transport.peers = emptyList()
 
     phone.sendCodes("t2")
 

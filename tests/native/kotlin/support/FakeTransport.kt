@@ -6,12 +6,12 @@ import java.io.IOException
 
 data class SentMessage(val nodeId: String, val json: String)
 
-class FakeTransport(var peers: List<Peer>?) : Transport {
+class FakeTransport(var peers: List<Peer>) : Transport {
   val sentMessages = mutableListOf<SentMessage>()
   var isQueryFailing = false
   var beforeSend: (nodeId: String) -> Unit = {}
 
-  override fun findPeers(): List<Peer>? {
+  override fun findPeers(): List<Peer> {
     if (isQueryFailing) throw IOException("Query failed")
     return peers
   }
