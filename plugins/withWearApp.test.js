@@ -1,10 +1,10 @@
+const { runMod } = require('../tests/prebuild/runMod');
 const withWearApp = require('./withWearApp');
 
 async function applyPlugin(contents, language = 'groovy') {
-  const config = withWearApp({ name: 'Sidecard', slug: 'sidecard' });
-  const { modResults } = await config.mods.android.settingsGradle({
-    ...config,
-    modRequest: {},
+  const modResults = await runMod(withWearApp, {
+    platform: 'android',
+    modName: 'settingsGradle',
     modResults: { contents, language },
   });
   return modResults.contents;
