@@ -3,5 +3,5 @@ module.exports = {
   slug: 'sidecard',
   scheme: 'sidecard',
   platforms: ['web'],
-  web: { favicon: '../assets/images/logo.png' },
+  web: { favicon: require.resolve('../assets/images/logo.png') },
 };

@@ -34,8 +34,8 @@ export function createFakeServices({ switches, backingStorage, Pager, recordCall
     },
     hinge: createFakeHinge(switches),
     links: {
-      openSettings: async () => recordCall('openSettings'),
       openUrl: (url) => openLink('openUrl', url),
+      openSettings: async () => recordCall('openSettings'),
       shareText: (message) => openLink('shareText', message),
     },
     Pager,

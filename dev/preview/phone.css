@@ -47,3 +47,27 @@ div:has(> input[role='switch']:checked) > div:nth-child(2) {
 input[role='switch'] {
   display: none;
 }
+
+/* The router shows a form sheet as a full page in a browser. This draws it as a sheet. */
+div:has(> div > div > [data-testid='sheet']) {
+  top: auto !important;
+  max-width: 600px;
+  max-height: calc(100% - env(safe-area-inset-top) - 10px);
+  margin: 0 auto;
+  overflow: hidden;
+  border-radius: 26px 26px 0 0;
+  box-shadow: 0 0 0 200vmax rgb(0 0 0 / 68%);
+}
+
+div:has(> div > [data-testid='sheet']),
+div:has(> [data-testid='sheet']) {
+  flex-basis: auto !important;
+}
+
+div:has(+ div > div > div > [data-testid='sheet']) {
+  display: flex !important;
+}
+
+div:has(+ div > div > div > [data-testid='sheet']) * {
+  pointer-events: none !important;
+}

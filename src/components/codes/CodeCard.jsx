@@ -8,6 +8,7 @@ import { ShareActions } from '@/components/codes/ShareActions';
 import { AccentGlow } from '@/components/common/AccentGlow';
 import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
+import { StatusPill } from '@/components/common/StatusPill';
 import { CARD_BORDER_WIDTH, CARD_PADDING, GAP, RADII } from '@/constants/layout';
 import { SHARE_PAGE } from '@/constants/profiles';
 import { useColors } from '@/hooks/useColors';
@@ -47,6 +48,7 @@ export function CodeCard({ pageName, code, onFrameHeight, style, children }) {
           {t(`pages.${pageName}`)}
         </AppText>
         {code.valid && !isSharePage && <EditButton kind={pageName} />}
+        {!code.valid && !children && <StatusPill label={t('sync.codeStatus.noCode')} />}
       </View>
 
       {children}

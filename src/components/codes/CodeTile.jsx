@@ -53,7 +53,10 @@ export function CodeTile({ pageName, code, codeSize, isCurrent }) {
         { backgroundColor: colors.codeBackground, outlineColor: colors.border },
       ]}
     >
-      <View style={[StyleSheet.absoluteFill, styles.clip, { borderRadius: shape.borderRadius }]}>
+      <View
+        aria-hidden
+        style={[StyleSheet.absoluteFill, styles.clip, { borderRadius: shape.borderRadius }]}
+      >
         <MatrixImage matrix={matrix} size="100%" />
       </View>
     </View>

@@ -18,7 +18,11 @@ export function SheetLayout({ title, children }) {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, GUTTER);
 
   return (
-    <ScrollView nestedScrollEnabled contentContainerStyle={[styles.content, { paddingBottom }]}>
+    <ScrollView
+      testID="sheet"
+      nestedScrollEnabled
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
       <View style={styles.header}>
         <AppText role="heading" variant="title">
           {title}

@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, RADII } from '@/constants/layout';
 import { useHasContact } from '@/features/contact/hooks/useHasContact';
@@ -10,7 +10,7 @@ import { useIsMotionReduced } from '@/providers/MotionProvider';
 const SYNC_SHEET_HEIGHT = 620;
 const ABOUT_SHEET_HEIGHT = 480;
 
-function getSheetOptions(contentHeight, { width, height, fontScale }) {
+function getSheetOptions(contentHeight, { width, height, fontScale }, borderColor) {
   // In a wide window iOS shows a floating sheet, and a detent is a fraction of that sheet.
   const detent = width > MAX_CONTENT_WIDTH ? 1 : Math.min((contentHeight * fontScale) / height, 1);
   return {
@@ -18,12 +18,13 @@ function getSheetOptions(contentHeight, { width, height, fontScale }) {
     sheetAllowedDetents: [detent],
     sheetCornerRadius: RADII.card,
     sheetGrabberVisible: true,
+    contentStyle: [styles.sheet, { borderColor }],
   };
 }
 
 /** The routes. Welcome exists only without a contact, and the other screens only with one. */
 export function AppStack() {
-  const { background } = useColors();
+  const { background, border } = useColors();
   const window = useWindowDimensions();
   const hasContact = useHasContact();
   const animation = useIsMotionReduced() ? 'none' : 'default';
@@ -38,13 +39,20 @@ export function AppStack() {
         <Stack.Protected guard={hasContact}>
           <Stack.Screen name="(app)/codes" options={{ animation: 'none' }} />
           <Stack.Screen name="(modals)/profile/[kind]" options={{ presentation: 'modal' }} />
-          <Stack.Screen name="(modals)/sync" options={getSheetOptions(SYNC_SHEET_HEIGHT, window)} />
+          <Stack.Screen
+            name="(modals)/sync"
+            options={getSheetOptions(SYNC_SHEET_HEIGHT, window, border)}
+          />
           <Stack.Screen
             name="(modals)/about"
-            options={getSheetOptions(ABOUT_SHEET_HEIGHT, window)}
+            options={getSheetOptions(ABOUT_SHEET_HEIGHT, window, border)}
           />
         </Stack.Protected>
       </Stack>
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  sheet: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+});

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { AppLogo } from '@/components/common/AppLogo';
 import { AppText } from '@/components/common/AppText';
 import { EnteringView } from '@/components/common/EnteringView';
 import { FlowPromptDialog } from '@/components/common/FlowPromptDialog';
@@ -14,6 +15,7 @@ import { getOutcomeNotice } from '@/features/contact/outcomeNotice';
 import { useColors } from '@/hooks/useColors';
 import { useContactFlowStore } from '@/providers/StoresContext';
 
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 560;
 const BENEFIT_ICONS = { offline: 'wifi-off', noAccount: 'user-x', private: 'lock' };
 
 /** Welcome: the screen that shows while no contact is stored. */
@@ -21,14 +23,16 @@ export function PickContactScreen() {
   const { t } = useTranslation();
   const colors = useColors();
   const outcome = useContactFlowStore((state) => state.outcome);
+  const isShortWindow = useWindowDimensions().height < MIN_ILLUSTRATED_WINDOW_HEIGHT;
   const notice = getOutcomeNotice(t, outcome);
 
   return (
     <ScrollingScreen accentName="brand">
-      <AppText variant="heading" isCentered>
-        {t('common.appName')}
-      </AppText>
-      <WelcomeIllustration />
+      <View style={[styles.brand, isShortWindow && styles.shortWindowBrand]}>
+        {isShortWindow && <AppLogo size={32} />}
+        <AppText variant="heading">{t('common.appName')}</AppText>
+      </View>
+      {!isShortWindow && <WelcomeIllustration />}
 
       <EnteringView staggerIndex={1} style={styles.introduction}>
         <AppText role="heading" variant="display" isCentered>
@@ -66,6 +70,8 @@ export function PickContactScreen() {
 }
 
 const styles = StyleSheet.create({
+  brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  shortWindowBrand: { flexGrow: 1 },
   introduction: { gap: 10, paddingBottom: 10 },
   actions: { gap: GAP },
   benefits: {

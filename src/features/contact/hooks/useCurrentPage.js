@@ -1,16 +1,15 @@
-import { router, useLocalSearchParams, useNavigation, useRoute } from 'expo-router';
+import { router, useNavigation, useRoute } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { PAGE_NAMES, PROFILE_KINDS } from '@/constants/profiles';
 import { useServices } from '@/providers/ServicesContext';
 
-/** Returns the current page's name and its setter. A `?page=` link or an app shortcut selects it. */
+/** Returns the current page's name and its setter. A `?page=` link or a shortcut selects it. */
 export function useCurrentPage(pageCodes) {
   const { appShortcuts } = useServices();
   const navigation = useNavigation();
-  const { key: routeKey, name: routeName } = useRoute();
-  const { page: linkedPageName } = useLocalSearchParams();
-
+  const route = useRoute();
+  const [appliedParams, setAppliedParams] = useState(undefined);
   const [pageName, setPageName] = useState(
     () =>
       appShortcuts.getLaunchPageName() ??
@@ -18,18 +17,23 @@ export function useCurrentPage(pageCodes) {
       PAGE_NAMES[0],
   );
 
-  // Applied during render, so that no frame shows another profile's code.
-  if (PAGE_NAMES.includes(linkedPageName) && linkedPageName !== pageName) {
-    setPageName(linkedPageName);
+  // Each link brings a new params object, a repeated link too. It is applied during render, so
+  // that no frame shows another profile's code.
+  if (route.params !== appliedParams) {
+    setAppliedParams(route.params);
+    if (PAGE_NAMES.includes(route.params?.page)) {
+      setPageName(route.params.page);
+    }
   }
 
-  // A link that arrives over a sheet pushes a second pager. The reset leaves only this one, and
-  // drops `page` so that the same link works again.
+  // A link that arrives over a sheet pushes a second pager. The reset leaves only this one.
   useEffect(() => {
-    if (linkedPageName !== undefined) {
-      navigation.reset({ index: 0, routes: [{ key: routeKey, name: routeName }] });
+    const stackState = navigation.getState();
+    const routeIndex = stackState.routes.findIndex(({ key }) => key === route.key);
+    if (routeIndex > 0) {
+      navigation.reset({ ...stackState, index: 0, routes: [stackState.routes[routeIndex]] });
     }
-  }, [linkedPageName, navigation, routeKey, routeName]);
+  }, [navigation, route.key]);
 
   useEffect(
     () =>

@@ -18,10 +18,13 @@ export function useProfileDraft(kind) {
 
   const toggleDraftField = useCallback(
     (field) => {
-      haptics.playSelection();
-      setDraft((profile) => toggleField(profile, field));
+      // The editor closes after the write, so a later toggle would look saved without being so.
+      if (saveStatus !== 'saving') {
+        haptics.playSelection();
+        setDraft((profile) => toggleField(profile, field));
+      }
     },
-    [haptics],
+    [haptics, saveStatus],
   );
 
   /** Resolves to whether the draft was written. */
