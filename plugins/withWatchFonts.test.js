@@ -31,7 +31,9 @@ function listCopiedFiles(extension) {
 }
 
 test('copies exactly the fonts in UIAppFonts', async () => {
-  const infoPlist = plist.parse(fs.readFileSync(path.join(__dirname, 'watch/Info.plist'), 'utf8'));
+  const infoPlist = plist.parse(
+    fs.readFileSync(path.join(__dirname, '../targets/watch/Info.plist'), 'utf8'),
+  );
 
   await applyPlugin();
 
