@@ -7,6 +7,11 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver',
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setupJest.js'],
+      transformIgnorePatterns: [
+        '/node_modules/(?!(@?react-native|@?expo|standard-navigation|@noble))',
+        '/node_modules/@react-native/babel-preset/',
+      ],
       moduleNameMapper,
       testMatch: ['<rootDir>/{src,dev,tests/acceptance}/**/*.test.{js,jsx}'],
     },

@@ -41,15 +41,17 @@ export function startRevision(record, hashes, nowMs) {
   };
 }
 
-/** Applies the ack that the native link reports. Returns `record` itself when nothing changes. */
-export function applyLinkAck(record, link) {
-  const isAckedInRecord = record.ackedSentAt === record.sentAt;
-  const isAckedByWatch = link.ackedSentAt === record.sentAt;
-  if (!link.paired || record.sentAt === null || isAckedInRecord === isAckedByWatch) {
+/**
+ * Applies the `ackedSentAt` that the native link reports, which is null for a new watch or a newly
+ * installed watch app. Returns `record` itself when nothing changes.
+ */
+export function applyLinkAck(record, ackedSentAt) {
+  if (record.sentAt === null || ackedSentAt === record.ackedSentAt) {
     return record;
   }
-  // The link withdraws an ack when there is a new watch or a newly installed watch app.
-  return isAckedByWatch
-    ? { ...record, ackedSentAt: record.sentAt, ackedHashes: record.sentHashes }
-    : { ...record, ackedSentAt: null, ackedHashes: {} };
+  return {
+    ...record,
+    ackedSentAt,
+    ackedHashes: ackedSentAt === record.sentAt ? record.sentHashes : {},
+  };
 }

@@ -14,7 +14,7 @@ import {
 } from '@/lib/syncRecord';
 import { buildCodesMessage } from '@/lib/watchMessage';
 
-const UNPAIRED_LINK = { paired: false, reachable: false, appInstalled: false, ackedSentAt: null };
+const UNPAIRED_LINK = { paired: false, reachable: false, appInstalled: false };
 
 // No payload has the hash '', so a record that is lost to corruption leads to a full resend.
 const UNKNOWN_SYNC_RECORD = { ...EMPTY_SYNC_RECORD, sentHashes: { [SHARE_PAGE]: '' } };
@@ -82,10 +82,10 @@ export function createSyncStore({ watchLink, storage, contactStore, shareCode })
         const link = await watchLink.getState();
         set({ link });
         await loadRecord();
-        await writeRecord(applyLinkAck(get().record, link));
+        await writeRecord(applyLinkAck(get().record, link.ackedSentAt));
 
         // An earlier message may still wait in the native queue after its watch is unpaired.
-        const hasRecipient = link.paired || get().record.sentAt !== null;
+        const hasRecipient = link.paired || link.lastSentAt !== null;
         if (hasRecipient && contactStore.getState().loadStatus === 'ready') {
           await sendPendingCodes(isForced);
         }
