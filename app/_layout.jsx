@@ -13,6 +13,9 @@ import { FONT_ASSETS } from '@/theme/fonts';
 
 export { UnexpectedErrorScreen as ErrorBoundary } from '@/components/errors/UnexpectedErrorScreen';
 
+// A link to the editor or to a sheet opens it above the pager.
+export const unstable_settings = { anchor: '(app)/codes' };
+
 SplashScreen.preventAutoHideAsync();
 
 /** Keeps the splash screen up until the fonts and the stored record have loaded or failed. */

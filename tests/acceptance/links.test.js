@@ -57,6 +57,14 @@ describe('a link', () => {
     expect(getSelectedTabName()).toBe('Work');
   });
 
+  test('to a sheet opens it above the pager', async () => {
+    await launchApp({ selections, url: '/about' });
+
+    await runAction(router.back);
+
+    expect(getSelectedTabName()).toBe('Work');
+  });
+
   test('replaces an open sheet with one pager', async () => {
     await launchApp({ selections });
     await pressButton('About');
