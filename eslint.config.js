@@ -47,7 +47,7 @@ module.exports = defineConfig([
   },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ['**/*.config.js', '{bench,plugins,scripts,tests}/**'],
+    files: ['**/*.config.js', '{plugins,scripts,tests}/**'],
     languageOptions: { globals: globals.node },
   },
 ]);

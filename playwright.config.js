@@ -24,6 +24,6 @@ module.exports = defineConfig({
   projects: [
     { name: 'browser', testDir: 'tests/browser' },
     { name: 'screenshots', testDir: 'tests/screenshots' },
-    { name: 'bench', testDir: 'bench/screens', testMatch: '*.bench.js', workers: 1 },
+    { name: 'bench', testDir: 'tests/bench/screens', testMatch: '*.bench.js', workers: 1 },
   ],
 });
