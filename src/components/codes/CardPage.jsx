@@ -26,7 +26,7 @@ export function CardPage({ pageName, code, codeSize, isCurrent, onMinHeight }) {
     <CodeCard pageName={pageName} code={code} onFrameHeight={setFrameHeight} style={styles.card}>
       <View style={styles.body}>
         {code.valid ? (
-          <CodeTile pageName={pageName} code={code} codeSize={codeSize} isCurrent={isCurrent} />
+          <CodeTile pageName={pageName} code={code} codeSize={codeSize} />
         ) : (
           <EmptyProfileView
             pageName={pageName}

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTER } from '@/constants/layout';
@@ -15,6 +15,8 @@ export function CodePager({ currentPageName, onSelectPage, renderPage }) {
   const currentIndex = PAGE_NAMES.indexOf(currentPageName);
   const [initialIndex] = useState(currentIndex);
   const shownIndexRef = useRef(currentIndex);
+  // Offscreen pages skip the first render, so the visible code does not wait for them.
+  const isFirstRender = useDeferredValue(false, true);
 
   // Without animation, so that a waiting camera never sees the pages in between.
   useLayoutEffect(() => {
@@ -37,11 +39,14 @@ export function CodePager({ currentPageName, onSelectPage, renderPage }) {
       onPageSelected={handlePageSelected}
       style={styles.pager}
     >
-      {PAGE_NAMES.map((pageName) => (
-        <View key={pageName} aria-hidden={pageName !== currentPageName} style={styles.page}>
-          {renderPage(pageName, pageName === currentPageName)}
-        </View>
-      ))}
+      {PAGE_NAMES.map((pageName) => {
+        const isCurrent = pageName === currentPageName;
+        return (
+          <View key={pageName} aria-hidden={!isCurrent} style={styles.page}>
+            {(isCurrent || !isFirstRender) && renderPage(pageName, isCurrent)}
+          </View>
+        );
+      })}
     </Pager>
   );
 }

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,15 +26,9 @@ function getCornerRadius(matrix, size) {
 }
 
 /** The code as a square that takes its column's free height, within `codeSize.min` and `.max`. */
-export function CodeTile({ pageName, code, codeSize, isCurrent }) {
+export function CodeTile({ pageName, code, codeSize }) {
   const { t } = useTranslation();
   const colors = useColors();
-  // Offscreen pages skip the first render, so the visible code does not wait for their encoding.
-  const isFirstRender = useDeferredValue(false, true);
-  if (isFirstRender && !isCurrent) {
-    return null;
-  }
-
   const matrix = code.getMatrix();
   const shape = {
     height: codeSize.min,

@@ -36,9 +36,6 @@ export function EditButton({ kind }) {
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
     borderRadius: MIN_TOUCH_SIZE / 2,
     borderWidth: 1,

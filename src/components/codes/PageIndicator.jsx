@@ -68,7 +68,7 @@ export function PageIndicator({ currentPageName, onSelectPage, showsLabels }) {
 const styles = StyleSheet.create({
   track: { padding: 4, borderRadius: RADII.group, borderWidth: 1 },
   segments: { flexDirection: 'row' },
-  segment: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3, minHeight: 52 },
+  segment: { flex: 1, flexDirection: 'column', gap: 3, minHeight: 52 },
   highlight: {
     position: 'absolute',
     top: 0,

@@ -4,7 +4,7 @@ import { CodeTile } from '@/components/codes/CodeTile';
 import { EmptyProfileView } from '@/components/codes/EmptyProfileView';
 
 /** A page of the two-pane layout: only the code, or the reason why there is none. */
-export function PanePage({ pageName, code, codeSize, isCurrent }) {
+export function PanePage({ pageName, code, codeSize }) {
   if (!code.valid) {
     return (
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -14,7 +14,7 @@ export function PanePage({ pageName, code, codeSize, isCurrent }) {
   }
   return (
     <View style={styles.content}>
-      <CodeTile pageName={pageName} code={code} codeSize={codeSize} isCurrent={isCurrent} />
+      <CodeTile pageName={pageName} code={code} codeSize={codeSize} />
     </View>
   );
 }

@@ -49,10 +49,5 @@ export function ShareActions({ storeUrl }) {
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: 10, paddingBottom: 2 },
   shareButton: { flex: 1 },
-  storeButton: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 54,
-    borderRadius: RADII.button,
-  },
+  storeButton: { width: 54, borderRadius: RADII.button },
 });

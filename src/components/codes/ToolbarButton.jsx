@@ -36,9 +36,6 @@ export function ToolbarButton({ label, icon, onPress, showsLabel, isBusy = false
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: RADII.button,
     borderWidth: 1,
   },

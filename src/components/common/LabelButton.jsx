@@ -59,9 +59,6 @@ export function LabelButton({
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
     gap: 8,
     minHeight: 54,
     maxWidth: '100%',

@@ -22,7 +22,13 @@ export function PressableSurface({ style, ...pressableProps }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  target: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+  },
   pressed: { opacity: 0.75 },
   scaled: { transform: [{ scale: 0.98 }] },
 });

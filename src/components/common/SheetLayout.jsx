@@ -27,7 +27,7 @@ export function SheetLayout({ title, children }) {
         <AppText role="heading" variant="title">
           {title}
         </AppText>
-        <PressableSurface onPress={() => router.dismissTo('/codes')} style={styles.doneButton}>
+        <PressableSurface onPress={() => router.dismissTo('/codes')}>
           <AppText variant="button" style={{ color }}>
             {t('common.done')}
           </AppText>
@@ -55,5 +55,4 @@ const styles = StyleSheet.create({
     columnGap: GAP,
     paddingHorizontal: 4,
   },
-  doneButton: { alignItems: 'flex-end', justifyContent: 'center' },
 });
