@@ -84,10 +84,11 @@ module.exports = {
     package: APPLICATION_ID,
     versionCode: 1,
     allowBackup: false,
-    // The Expo template and the contacts and brightness plugins declare these unconditionally.
+    // The Expo template and the contacts, brightness and haptics packages declare these.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
       'android.permission.WRITE_CONTACTS',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.WRITE_SETTINGS',

@@ -39,6 +39,7 @@ export function createFakeServices({ switches, backingStorage, Pager, recordCall
       shareText: (message) => openLink('shareText', message),
     },
     Pager,
+    screenReader: { announceText: (text) => recordCall('announceText', text) },
     storage: createFakeStorage(switches, backingStorage),
     watchLink: createFakeWatchLink(switches),
   };

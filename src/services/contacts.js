@@ -41,6 +41,13 @@ async function fetchDetails(contactId) {
   return findDetails(contactId);
 }
 
+// Some Android contacts apps report a saved form as cancelled.
+async function presentCreateForm(cancelLabel) {
+  const previousCount = await Contact.getCount();
+  const isSaved = await Contact.presentCreateForm({}, { cancelButtonTitle: cancelLabel });
+  return isSaved || (await Contact.getCount()) > previousCount;
+}
+
 export const contacts = {
   /** Resolves to 'full', 'limited' or 'denied', without a prompt. */
   getAccess: async () => convertToAccess(await getPermissionsAsync()),
@@ -52,6 +59,5 @@ export const contacts = {
   fetchDetails,
   presentAccessPicker: () => Contact.presentAccessPicker(),
   /** Resolves to whether a contact was created. Without `cancelLabel`, iOS shows English. */
-  presentCreateForm: (cancelLabel) =>
-    Contact.presentCreateForm({}, { cancelButtonTitle: cancelLabel }),
+  presentCreateForm,
 };

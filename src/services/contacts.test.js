@@ -125,6 +125,19 @@ test('rejects with any other error', async () => {
   await expect(contacts.fetchDetails('42')).rejects.toThrow('ERR_PERMISSION');
 });
 
+test.each([
+  [6, true],
+  [5, false],
+])(
+  'after a form that reports a cancel, a count from 5 to %i resolves to %s',
+  async (nextCount, expectedResult) => {
+    Contact.getCount.mockResolvedValueOnce(5).mockResolvedValueOnce(nextCount);
+    Contact.presentCreateForm.mockResolvedValueOnce(false);
+
+    expect(await contacts.presentCreateForm('Cancel')).toBe(expectedResult);
+  },
+);
+
 test('gives the create form its localized cancel label', async () => {
   await contacts.presentCreateForm('Abbrechen');
 

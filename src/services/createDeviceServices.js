@@ -7,9 +7,10 @@ import { getStoreUrl } from '@/lib/storeUrl';
 import { appShortcuts } from '@/services/appShortcuts';
 import { createBrightness } from '@/services/brightness';
 import { contacts } from '@/services/contacts';
-import { haptics } from '@/services/haptics';
+import { createHaptics } from '@/services/haptics';
 import { createHinge } from '@/services/hinge';
 import { links } from '@/services/links';
+import { screenReader } from '@/services/screenReader';
 import { createWatchLink } from '@/services/watchLink';
 
 /** Creates everything that the app needs from the phone. */
@@ -21,10 +22,11 @@ export function createDeviceServices() {
     appShortcuts,
     brightness: createBrightness(),
     contacts,
-    haptics,
+    haptics: createHaptics(),
     hinge: createHinge(),
     links,
     Pager: PagerView,
+    screenReader,
     storage: AsyncStorage,
     watchLink: createWatchLink(),
   };

@@ -1,3 +1,4 @@
+import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import * as QuickActions from 'expo-quick-actions';
 import { Platform, Share } from 'react-native';
@@ -31,10 +32,11 @@ jest.mock('expo-constants', () => ({
 }));
 jest.mock('expo-contacts', () => ({}));
 jest.mock('expo-contacts/legacy', () => ({}));
+jest.mock('expo-haptics');
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('expo-quick-actions', () => ({
   initial: { id: 'both', title: 'Both' },
-  setItems: jest.fn(),
+  setItems: jest.fn(async () => {}),
 }));
 
 beforeEach(() => {
@@ -74,6 +76,14 @@ test('shares text as the message, which both platforms keep', async () => {
   await createDeviceServices().links.shareText('Get it: https://example.test');
 
   expect(share).toHaveBeenCalledWith({ message: 'Get it: https://example.test' });
+});
+
+test('plays Android haptics through the API that needs no VIBRATE permission', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  createDeviceServices().haptics.playSelection();
+
+  expect(Haptics.performAndroidHapticsAsync).toHaveBeenCalledWith('clock-tick');
 });
 
 test('opens a URL through the system', () => {
@@ -125,5 +135,7 @@ test.each([
 
   createDeviceServices().appShortcuts.setShortcuts([{ pageName: 'work', title: 'Work' }]);
 
-  expect(QuickActions.setItems).toHaveBeenLastCalledWith([{ id: 'work', title: 'Work', icon }]);
+  expect(QuickActions.setItems).toHaveBeenLastCalledWith([
+    { id: 'work', title: 'Work', icon, params: { url: 'sidecard://codes?page=work' } },
+  ]);
 });

@@ -4,6 +4,6 @@ import { Share } from 'react-native';
 export const links = {
   openUrl: (url) => Linking.openURL(url),
   openSettings: () => Linking.openSettings(),
-  // Android discards the `url` option, so the address travels inside `message`.
+  // Android discards the `url` option, so the URL is passed in `message`.
   shareText: (message) => Share.share({ message }),
 };

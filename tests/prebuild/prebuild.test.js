@@ -60,10 +60,9 @@ function listFilePaths(buildPhase) {
 }
 
 describe('Android permissions', () => {
-  test('a release has only READ_CONTACTS and VIBRATE', async () => {
+  test('a release has only READ_CONTACTS', async () => {
     expect(await listMergedPermissions(projectRoot, 'release')).toEqual([
       'android.permission.READ_CONTACTS',
-      'android.permission.VIBRATE',
     ]);
   });
 
