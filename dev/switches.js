@@ -25,7 +25,7 @@ export const SWITCH_GROUPS = {
   },
   Device: {
     hinge: ['none', 'vertical', 'horizontal'],
-    fontScale: [1, 1.3, 2, 3.1],
+    fontScale: [1, 1.3, 2, 3.1, 3.571],
     language: ['browser', ...Object.keys(CATALOGUES)],
     storePage: ['listed', 'unlisted'],
     linkOpen: ['succeeds', 'fails'],

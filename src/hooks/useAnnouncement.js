@@ -1,11 +1,14 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '@/providers/ServicesContext';
 
 /** Has the screen reader speak `text` whenever it changes to a non-empty value. */
 export function useAnnouncement(text) {
+  const { screenReader } = useServices();
+
   useEffect(() => {
     if (text) {
-      AccessibilityInfo.announceForAccessibility(text);
+      screenReader.announceText(text);
     }
-  }, [text]);
+  }, [screenReader, text]);
 }

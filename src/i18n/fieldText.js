@@ -1,19 +1,9 @@
+import { LOCATION_TYPES, PHONE_TYPES } from '@/constants/labels';
 import { CATALOGUES } from '@/i18n/catalogues';
 import { formatAddressLine } from '@/lib/addressLine';
 
 // expo-contacts reports standard labels as fixed English tokens, and custom labels as typed.
 const LABEL_TOKENS = Object.keys(CATALOGUES.en.labels);
-const LOCATION_TOKENS = ['home', 'work'];
-const PHONE_KIND_TOKENS = [
-  'mobile',
-  'iPhone',
-  'workMobile',
-  'faxHome',
-  'faxWork',
-  'otherFax',
-  'pager',
-  'workPager',
-];
 const APPLE_LABEL_CONSTANT = /^_\$!<(.*)>!\$_$/;
 
 /** Returns the label that the system's contact card shows, such as "Work". */
@@ -28,12 +18,10 @@ export function getFieldLabel(t, { type, item }) {
 
 /** Returns one name for the type and the label, such as "Work email", or null if none exists. */
 function findCombinedName(t, { type, item }) {
-  if (LOCATION_TOKENS.includes(item?.label)) {
+  if (LOCATION_TYPES.has(item?.label)) {
     return t(`fields.${type}`, { context: item.label });
   }
-  return type === 'phone' && PHONE_KIND_TOKENS.includes(item.label)
-    ? t(`labels.${item.label}`)
-    : null;
+  return type === 'phone' && PHONE_TYPES.has(item.label) ? t(`labels.${item.label}`) : null;
 }
 
 /** Names the field without any text that the owner typed, for places where others can see it. */

@@ -7,9 +7,14 @@ function serializeContent({ fetchedAt, ...content }) {
   return JSON.stringify(content);
 }
 
+function subtractFields(fields, otherFields) {
+  const otherIds = new Set(otherFields.map(({ id }) => id));
+  return fields.filter(({ id }) => !otherIds.has(id));
+}
+
 /**
- * Works out what replacing `snapshot` with `nextSnapshot` does to `profiles`. Returns the next
- * profiles, the distinct selected fields that are gone, and the kinds that no longer fit a code.
+ * Works out what replacing `snapshot` with `nextSnapshot` does to `profiles`. `removedFields`
+ * holds only fields that a profile selected, and `oversizedKinds` the codes that no longer fit.
  */
 export function planRefresh({ snapshot, profiles }, nextSnapshot) {
   const codes = mapProfileKinds((kind) => describeCode(snapshot, profiles[kind]));
@@ -18,12 +23,15 @@ export function planRefresh({ snapshot, profiles }, nextSnapshot) {
   const selectedIds = new Set(
     PROFILE_KINDS.flatMap((kind) => codes[kind].fields.map((field) => field.id)),
   );
-  const nextIds = new Set(listFields(nextSnapshot).map((field) => field.id));
+  const fields = listFields(snapshot);
+  const nextFields = listFields(nextSnapshot);
 
   return {
     profiles: nextProfiles,
     hasChanges: serializeContent(snapshot) !== serializeContent(nextSnapshot),
-    removedFields: listFields(snapshot).filter(({ id }) => selectedIds.has(id) && !nextIds.has(id)),
+    removedFields: subtractFields(fields, nextFields).filter(({ id }) => selectedIds.has(id)),
+    addedFields: subtractFields(nextFields, fields),
+    nextFields,
     oversizedKinds: PROFILE_KINDS.filter(
       (kind) =>
         codes[kind].valid && describeCode(nextSnapshot, nextProfiles[kind]).status === 'tooLarge',

@@ -2,6 +2,9 @@ import { PAGE_NAMES } from '@/constants/profiles';
 
 const SAME_INSTANT_MS = 1000;
 
+// Differs from the hash of every payload, and from the absence of a code.
+const UNKNOWN_HASH = '';
+
 /**
  * The sync record says what was last sent and what the watch acknowledged. Both hash maps are
  * keyed by page name, and a page without a code has no entry.
@@ -13,8 +16,15 @@ export const EMPTY_SYNC_RECORD = {
   ackedHashes: {},
 };
 
+/** Replaces a record that cannot be read, and leads to a full resend. */
+export const UNKNOWN_SYNC_RECORD = { ...EMPTY_SYNC_RECORD, sentHashes: { work: UNKNOWN_HASH } };
+
+export function areHashesEqual(hashes, otherHashes) {
+  return PAGE_NAMES.every((pageName) => hashes[pageName] === otherHashes[pageName]);
+}
+
 export function hasUnsentChanges(record, hashes) {
-  return PAGE_NAMES.some((pageName) => hashes[pageName] !== record.sentHashes[pageName]);
+  return !areHashesEqual(hashes, record.sentHashes);
 }
 
 export function isSyncPending(record, hashes) {
@@ -23,22 +33,20 @@ export function isSyncPending(record, hashes) {
 
 // The watch ignores a repeated sentAt, so messages created in the same instant must differ.
 function createSentAt(previousSentAt, nowMs) {
-  const leadMs = Date.parse(previousSentAt) - nowMs;
-  const isSameInstant = leadMs >= 0 && leadMs < SAME_INSTANT_MS;
-  return new Date(isSameInstant ? nowMs + leadMs + 1 : nowMs).toISOString();
+  const clockOffsetMs = Date.parse(previousSentAt) - nowMs;
+  const isSameInstant = clockOffsetMs >= 0 && clockOffsetMs < SAME_INSTANT_MS;
+  return new Date(isSameInstant ? nowMs + clockOffsetMs + 1 : nowMs).toISOString();
 }
 
-/** Starts a message for `hashes`. A page stays acknowledged only if the message leaves it as is. */
+/** Starts a message for `hashes`. Until its ack, a page that it changes has an unknown code. */
 export function startRevision(record, hashes, nowMs) {
-  const unchangedEntries = Object.entries(record.ackedHashes).filter(
-    ([pageName, hash]) => hashes[pageName] === hash,
-  );
-  return {
-    ...record,
-    sentAt: createSentAt(record.sentAt, nowMs),
-    sentHashes: hashes,
-    ackedHashes: Object.fromEntries(unchangedEntries),
-  };
+  const ackedHashes = { ...record.ackedHashes };
+  for (const pageName of PAGE_NAMES) {
+    if (hashes[pageName] !== ackedHashes[pageName]) {
+      ackedHashes[pageName] = UNKNOWN_HASH;
+    }
+  }
+  return { ...record, sentAt: createSentAt(record.sentAt, nowMs), sentHashes: hashes, ackedHashes };
 }
 
 /**

@@ -1,29 +1,12 @@
+import { LOCATION_TYPES, PHONE_TYPES } from '@/constants/labels';
 import { formatFullName } from '@/lib/fullName';
-
-// TYPE comes only from these tables. A custom label is private text and could break the line.
-const LOCATION_TYPES = new Map([
-  ['home', 'HOME'],
-  ['work', 'WORK'],
-]);
-const PHONE_TYPES = new Map([
-  ...LOCATION_TYPES,
-  ['mobile', 'CELL'],
-  ['iPhone', 'CELL'],
-  ['appleWatch', 'CELL'],
-  ['workMobile', 'WORK,CELL'],
-  ['companyMain', 'WORK'],
-  ['faxHome', 'HOME,FAX'],
-  ['faxWork', 'WORK,FAX'],
-  ['otherFax', 'FAX'],
-  ['pager', 'PAGER'],
-  ['workPager', 'WORK,PAGER'],
-]);
 
 // An unescaped newline would end the property and start another one.
 function escapeValue(value) {
   return (value ?? '').replace(/[\\,;]/g, '\\$&').replace(/\n/g, '\\n');
 }
 
+// `type` comes only from the label tables. A custom label is private, and could break the line.
 function formatProperty(name, components, type) {
   const parameter = type ? `;TYPE=${type}` : '';
   return `${name}${parameter}:${components.map(escapeValue).join(';')}`;

@@ -21,19 +21,19 @@ test('offscreen pages are hidden', async () => {
 });
 
 test('a page change is announced', async () => {
-  await launchApp({ selections });
+  const device = await launchApp({ selections });
 
   await pressTab('Both');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Both, page 3 of 4');
+  expect(device.getCallArguments('announceText')).toContain('Both, page 3 of 4');
 });
 
 test('a toast is announced', async () => {
-  await launchApp({ selections, switches: { contactEdit: 'phoneRemoved' } });
+  const device = await launchApp({ selections, switches: { contactEdit: 'phoneRemoved' } });
 
   await pressButton('Refresh contact');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+  expect(device.getCallArguments('announceText')).toContain(
     '1 field removed. Home phone is no longer on your card.',
   );
 });
@@ -48,11 +48,11 @@ test('an expired toast leaves the accessibility tree', async () => {
 });
 
 test('an inline notice is announced', async () => {
-  await launchApp({ switches: { contactRead: 'fails' } });
+  const device = await launchApp({ switches: { contactRead: 'fails' } });
 
   await pressButton('Choose my contact');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+  expect(device.getCallArguments('announceText')).toContain(
     'Couldn’t read your card. Nothing has changed. Please try again.',
   );
 });

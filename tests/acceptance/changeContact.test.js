@@ -42,13 +42,22 @@ test('changes nothing when the dialog is cancelled', async () => {
   expect(device.getStoredJson()).toBe(device.initialJson);
 });
 
+test('changes nothing when the picker is cancelled', async () => {
+  const device = await launchApp({ selections, switches: { systemPicker: 'cancels' } });
+  const pickContactId = jest.spyOn(device.services.contacts, 'pickContactId');
+
+  await confirmChange();
+
+  expect(pickContactId).toHaveBeenCalledTimes(1);
+  expect(device.getStoredJson()).toBe(device.initialJson);
+});
+
 test.each([
-  { systemPicker: 'cancels' },
-  { contactAccess: 'denied' },
-  { contactRead: 'fails' },
-  { storageWrite: 'fails' },
-  { pickedContact: 'overLimit' },
-])('changes nothing with %j', async (switches) => {
+  [{ contactAccess: 'denied' }, 'Contacts access is off'],
+  [{ contactRead: 'fails' }, 'Couldn’t read your card'],
+  [{ storageWrite: 'fails' }, 'Couldn’t save'],
+  [{ pickedContact: 'overLimit' }, 'This card is too large'],
+])('with %j, says "%s" and changes nothing', async (switches, expectedTitle) => {
   const device = await launchApp({
     selections,
     switches: { pickedContact: 'accented', ...switches },
@@ -56,7 +65,25 @@ test.each([
 
   await confirmChange();
 
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   expect(device.getStoredJson()).toBe(device.initialJson);
+});
+
+test('does not apply a draft of the previous contact after a slow write', async () => {
+  const device = await launchApp({
+    selections,
+    switches: { pickedContact: 'accented', storageWrite: 'stalls' },
+  });
+  await confirmChange();
+  await pressButton('Edit');
+  await pressButton('Save');
+
+  await runAction(() => device.setSwitches({ storageWrite: 'succeeds' }));
+
+  expect(device.getStoredRecord()).toMatchObject({
+    snapshot: { id: 'accented' },
+    profiles: { work: { includeName: false } },
+  });
 });
 
 test.each([

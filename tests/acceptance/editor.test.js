@@ -160,6 +160,17 @@ describe('the system back gesture', () => {
     expect(screen).toHavePathname('/codes');
   });
 
+  test('is ignored while the write is in progress', async () => {
+    await openEditor({ switches: { storageWrite: 'stalls' } });
+    await toggleField(/^Company/);
+    await pressButton('Save');
+
+    await runAction(router.back);
+
+    expect(screen).toHavePathname('/profile/work');
+    expect(screen.queryByText('Discard changes?')).toBeNull();
+  });
+
   test('keeps the changes after Keep editing', async () => {
     await openEditor();
     await toggleField(/^Company/);

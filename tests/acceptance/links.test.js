@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
+import { redirectSystemPath } from '../../app/+native-intent';
 import { createTestDevice } from '../support/createTestDevice';
 import {
   getSelectedTabName,
@@ -9,12 +10,13 @@ import {
   pressTab,
   runAction,
   saveToggledFields,
+  toggleField,
 } from '../support/launchApp';
 
 const selections = { work: ['name'], personal: ['name', 'phone'] };
 
-async function followLink(url) {
-  await runAction(() => router.navigate(url));
+async function followLink(path) {
+  await runAction(() => redirectSystemPath({ path: `sidecard:/${path}`, initial: false }));
 }
 
 describe('a link', () => {
@@ -65,7 +67,33 @@ describe('a link', () => {
     expect(getSelectedTabName()).toBe('Work');
   });
 
-  test('replaces an open sheet with one pager', async () => {
+  test('opens its page once unsaved changes are discarded', async () => {
+    await launchApp({ selections });
+    await pressButton('Edit');
+    await toggleField(/^Company/);
+
+    await followLink('/codes?page=personal');
+    await pressButton('Discard');
+
+    expect(getSelectedTabName()).toBe('Personal');
+  });
+
+  test('leaves a running app on Welcome before setup', async () => {
+    await launchApp();
+
+    await followLink('/codes?page=work');
+
+    expect(screen.getByRole('button', { name: 'Choose my contact' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['sidecard://codes?page=work', true],
+    ['sidecard://missing', false],
+  ])('%s goes to the router when initial is %s', (path, initial) => {
+    expect(redirectSystemPath({ path, initial })).toBe(path);
+  });
+
+  test('closes an open sheet', async () => {
     await launchApp({ selections });
     await pressButton('About');
 
@@ -101,7 +129,7 @@ describe('a link', () => {
 });
 
 describe('app shortcuts', () => {
-  test('exist for the profiles that have a code, and hold no contact data', async () => {
+  test('exist for the profiles that have a code', async () => {
     const device = await launchApp({ selections });
 
     expect(device.homeScreen.shortcuts).toEqual([
@@ -110,7 +138,7 @@ describe('app shortcuts', () => {
     ]);
   });
 
-  test('go when their code goes', async () => {
+  test('are removed when their code becomes invalid', async () => {
     const device = await launchApp({ selections: { work: ['name'] } });
 
     await saveToggledFields(/^Name/);

@@ -1,5 +1,6 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { SAMPLE_CONTACTS } from '../../dev/sampleContacts';
 import { buildContact } from '../support/builders';
 import { launchApp, pressButton, relaunchApp, runAction, scanCode } from '../support/launchApp';
 
@@ -26,6 +27,35 @@ test.each([
   await refreshWith({ contactEdit });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('reads the contact once for a double tap', async () => {
+  const device = await launchApp({ selections });
+  const fetchDetails = jest.spyOn(device.services.contacts, 'fetchDetails');
+  const button = screen.getByRole('button', { name: 'Refresh contact' });
+
+  await runAction(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(fetchDetails).toHaveBeenCalledTimes(1);
+});
+
+test('names the previous value of an edited number, and says that the new one is off', async () => {
+  const contact = {
+    ...SAMPLE_CONTACTS.typical,
+    phones: [{ label: 'mobile', number: '+1 555 0999' }],
+  };
+  await launchApp({ contact, selections });
+
+  await pressButton('Refresh contact');
+
+  expect(
+    screen.getByText(
+      'Mobile (+1 555 0999) is no longer on your card. New fields stay off until you turn them on.',
+    ),
+  ).toBeOnTheScreen();
 });
 
 test('shares the new value of a selected company', async () => {
@@ -114,6 +144,7 @@ describe('revoked access', () => {
 
     await runAction(() => device.setSwitches({ contactAccess: 'denied', contactRead: 'succeeds' }));
 
+    expect(screen.getByText('Contacts access is off')).toBeOnTheScreen();
     expect(device.getStoredJson()).toBe(device.initialJson);
   });
 });

@@ -34,6 +34,15 @@ test('opens the system settings after a denial', async () => {
   expect(device.getCallArguments('openSettings')).toHaveLength(1);
 });
 
+test('clears the denial once the system settings open', async () => {
+  await launchApp({ switches: { contactAccess: 'denied' } });
+  await pressButton('Choose my contact');
+
+  await pressButton('Open Settings');
+
+  expect(screen.queryByText('Contacts access is off')).toBeNull();
+});
+
 test('opens one picker for a double tap', async () => {
   const device = await launchApp();
   const pickContactId = jest.spyOn(device.services.contacts, 'pickContactId');

@@ -4,8 +4,9 @@ import { CATALOGUES } from '@/i18n/catalogues';
 
 import { DEVICES } from '../support/browser/devices';
 import { findLayoutFaults } from '../support/browser/findLayoutFaults';
-import { openPreview, test } from '../support/browser/preview';
+import { openPreview, openScenario, test } from '../support/browser/preview';
 import { scanCode } from '../support/browser/scanCode';
+import { STATE_SCENARIOS } from '../support/browser/scenarios';
 import { ALL_FIELD_TYPES } from '../support/builders';
 
 const selections = { work: ALL_FIELD_TYPES };
@@ -32,13 +33,15 @@ test('a rotation keeps the current code on screen', async ({ page }) => {
   expect((await scanCode(page)).text).toBe('https://example.test/sidecard');
 });
 
-test('the storage error screen fits a small phone at the largest text size', async ({ page }) => {
-  const switches = { storageRead: 'corrupt', fontScale: 3.1, language: 'de' };
+for (const [stateName, scenario] of Object.entries(STATE_SCENARIOS)) {
+  test(`${stateName} fits a small phone at the largest iOS text size`, async ({ page }) => {
+    const switches = { ...scenario.switches, fontScale: 3.571 };
 
-  await openPreview(page, { device: DEVICES.smallPhone, switches });
+    await openScenario(page, { ...scenario, device: DEVICES.smallPhone, switches });
 
-  expect(await findLayoutFaults(page)).toEqual([]);
-});
+    expect(await findLayoutFaults(page)).toEqual([]);
+  });
+}
 
 for (const language of Object.keys(CATALOGUES)) {
   test(`the toolbar labels take at most two lines in ${language}`, async ({ page }) => {

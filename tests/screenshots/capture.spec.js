@@ -1,15 +1,13 @@
-import { openPreview, pressButton, test, waitForStableLayout } from '../support/browser/preview';
-import { SCENARIOS } from './scenarios';
+import { openScenario, test, waitForStableLayout } from '../support/browser/preview';
+import { LAYOUT_SCENARIOS, STATE_SCENARIOS } from '../support/browser/scenarios';
+
+const SCENARIOS = { ...STATE_SCENARIOS, ...LAYOUT_SCENARIOS };
 
 for (const colorScheme of ['dark', 'light']) {
-  for (const [name, { runSteps, buttons = [], ...options }] of Object.entries(SCENARIOS)) {
+  for (const [name, scenario] of Object.entries(SCENARIOS)) {
     test(`captures ${name} in ${colorScheme} without a warning`, async ({ page }) => {
       await page.emulateMedia({ colorScheme });
-      await openPreview(page, options);
-      await runSteps?.(page);
-      for (const buttonName of buttons) {
-        await pressButton(page, buttonName);
-      }
+      await openScenario(page, scenario);
       await waitForStableLayout(page);
 
       await page.screenshot({

@@ -1,5 +1,5 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, AppState, Dimensions } from 'react-native';
+import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { AppState, Dimensions } from 'react-native';
 
 import { AppProviders } from '@/AppProviders';
 import { MatrixImage } from '@/components/codes/MatrixImage';
@@ -30,7 +30,6 @@ export async function launchApp({ url = '/', window, languages = ['en-US'], ...o
   const device = options.device ?? createTestDevice(options);
   applyWindow(window);
   setDeviceLanguages(languages);
-  AccessibilityInfo.announceForAccessibility.mockClear();
   AppState.currentState = 'active';
   AppState.addEventListener.mockImplementation((_, listener) => ({
     remove: appStateChannel.addListener(listener),
@@ -54,8 +53,12 @@ export async function pressButton(name) {
   await runAction(() => fireEvent.press(button));
 }
 
+function getTab(options) {
+  return within(screen.getByTestId('page-indicator')).getByRole('button', options);
+}
+
 export async function pressTab(name) {
-  await runAction(() => fireEvent.press(screen.getByRole('tab', { name })));
+  await runAction(() => fireEvent.press(getTab({ name })));
 }
 
 export async function toggleField(name) {
@@ -86,7 +89,7 @@ export async function setAppState(appState) {
 }
 
 export function getSelectedTabName() {
-  return screen.getByRole('tab', { selected: true }).props.accessibilityLabel;
+  return getTab({ selected: true }).props.accessibilityLabel;
 }
 
 /** Decodes the matrix that the current page draws. */

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CardPage } from '@/components/codes/CardPage';
 import { CodeCard } from '@/components/codes/CodeCard';
@@ -20,9 +20,9 @@ import { useServices } from '@/providers/ServicesContext';
 
 export function CodesScreen() {
   const { t } = useTranslation();
-  const { haptics } = useServices();
+  const { haptics, screenReader } = useServices();
   const isFocused = useIsFocused();
-  const { codePane, controlPane, dialogPane, codeSize, isCompact } = useCodeLayout();
+  const { codePane, controlPane, codeSize, isCompact } = useCodeLayout();
   const pageCodes = usePageCodes();
   const [currentPageName, setCurrentPageName] = useCurrentPage(pageCodes);
   const [pagerMinHeight, setPagerMinHeight] = useState(0);
@@ -35,7 +35,7 @@ export function CodesScreen() {
     }
     setCurrentPageName(pageName);
     haptics.playSelection();
-    AccessibilityInfo.announceForAccessibility(
+    screenReader.announceText(
       t('codes.pageAnnouncement', {
         page: t(`pages.${pageName}`),
         position: PAGE_NAMES.indexOf(pageName) + 1,
@@ -84,7 +84,7 @@ export function CodesScreen() {
           <View style={[styles.pagerArea, { height: pagerMinHeight }]}>{pager}</View>
         )}
       </ControlColumn>
-      <ToastHost pane={dialogPane} />
+      <ToastHost pane={controlPane ?? codePane} />
       {/* A slow refresh reports once the editor or sheet above this screen has closed. */}
       {isFocused && <FlowFeedback />}
     </ScreenBackground>

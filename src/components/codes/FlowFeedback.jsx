@@ -10,7 +10,7 @@ import { useContactFlowStore } from '@/providers/StoresContext';
 
 /** Shows the questions and the outcome of Refresh contact and Change contact. */
 export function FlowFeedback() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { links } = useServices();
   const outcome = useContactFlowStore((state) => state.outcome);
   const clearOutcome = useContactFlowStore((state) => state.clearOutcome);
@@ -19,12 +19,12 @@ export function FlowFeedback() {
     if (!outcome || outcome.type === 'denied') {
       return;
     }
-    const notice = getOutcomeNotice(t, outcome);
+    const notice = getOutcomeNotice(i18n, outcome);
     if (notice && outcome.type !== 'cancelled') {
       showToast(notice);
     }
     clearOutcome();
-  }, [clearOutcome, outcome, t]);
+  }, [clearOutcome, i18n, outcome]);
 
   function openSettings() {
     clearOutcome();
@@ -34,7 +34,7 @@ export function FlowFeedback() {
   if (outcome?.type === 'denied') {
     return (
       <ConfirmationDialog
-        {...getOutcomeNotice(t, outcome)}
+        {...getOutcomeNotice(i18n, outcome)}
         confirmLabel={t('common.openSettings')}
         cancelLabel={t('common.notNow')}
         onConfirm={openSettings}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AppIcon } from '@/components/common/AppIcon';
@@ -10,6 +10,12 @@ import { PAGE_NAMES } from '@/constants/profiles';
 import { useColors } from '@/hooks/useColors';
 import { useIsMotionReduced } from '@/providers/MotionProvider';
 import { PAGE_ICONS } from '@/theme/icons';
+
+// iOS has no trait for "tab". VoiceOver reads buttons inside a tab bar as tabs.
+const ROLES =
+  Platform.OS === 'ios'
+    ? { track: 'tabbar', segment: 'button' }
+    : { track: 'tablist', segment: 'tab' };
 
 const SEGMENT_PERCENT = 100 / PAGE_NAMES.length;
 const SLIDE_TRANSITION = {
@@ -27,7 +33,8 @@ export function PageIndicator({ currentPageName, onSelectPage, showsLabels }) {
 
   return (
     <View
-      role="tablist"
+      testID="page-indicator"
+      accessibilityRole={ROLES.track}
       style={[styles.track, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
       <View style={styles.segments}>
@@ -45,7 +52,7 @@ export function PageIndicator({ currentPageName, onSelectPage, showsLabels }) {
           return (
             <PressableSurface
               key={pageName}
-              role="tab"
+              role={ROLES.segment}
               aria-label={t(`pages.${pageName}`)}
               aria-selected={isSelected}
               onPress={() => onSelectPage(pageName)}

@@ -1,9 +1,10 @@
-import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
 import { GAP, MAX_CONTENT_WIDTH, RADII } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsMotionReduced } from '@/providers/MotionProvider';
@@ -16,12 +17,12 @@ export function showToast(notice) {
   const visibilityTime =
     notice.accentName === 'success' ? SUCCESS_DURATION_MS : PROBLEM_DURATION_MS;
   Toast.show({ type: 'notice', props: notice, visibilityTime });
-  AccessibilityInfo.announceForAccessibility(`${notice.title}. ${notice.message}`);
 }
 
 function NoticeToast({ icon, accentName, title, message, maxHeight }) {
   const colors = useColors();
   const isLargeText = useIsLargeText();
+  useAnnouncement(`${title}. ${message}`);
   const surface = {
     backgroundColor: colors.surface,
     borderColor: colors.accents[accentName].border,

@@ -1,21 +1,17 @@
-import { router } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DiscardGuard } from '@/components/editor/DiscardGuard';
+import { DiscardDialog } from '@/components/editor/DiscardDialog';
 import { EditorFooter } from '@/components/editor/EditorFooter';
 import { EditorHeader } from '@/components/editor/EditorHeader';
 import { FieldList } from '@/components/editor/FieldList';
 import { GUTTER, MAX_CONTENT_WIDTH, RADII } from '@/constants/layout';
+import { useEditorExit } from '@/features/contact/hooks/useEditorExit';
 import { useProfileDraft } from '@/features/contact/hooks/useProfileDraft';
 import { useColors } from '@/hooks/useColors';
 
 // Below this window height at font scale 1, a pinned footer would leave too little of the list.
 const MIN_PINNED_FOOTER_WINDOW_HEIGHT = 360;
-
-function closeEditor() {
-  router.dismissTo('/codes');
-}
 
 export function EditorScreen({ kind }) {
   const colors = useColors();
@@ -23,6 +19,10 @@ export function EditorScreen({ kind }) {
   const { height, fontScale } = useWindowDimensions();
   const { snapshot, code, hasChanges, saveStatus, toggleDraftField, saveDraft } =
     useProfileDraft(kind);
+  const { closeEditor, needsConfirmation, confirmExit, cancelExit } = useEditorExit({
+    hasChanges,
+    isSaving: saveStatus === 'saving',
+  });
   const isFooterPinned = height / fontScale >= MIN_PINNED_FOOTER_WINDOW_HEIGHT;
 
   async function saveAndClose() {
@@ -65,7 +65,7 @@ export function EditorScreen({ kind }) {
           </View>
         </SafeAreaView>
       </SafeAreaProvider>
-      <DiscardGuard hasChanges={hasChanges} onDiscard={closeEditor} />
+      {needsConfirmation && <DiscardDialog onConfirm={confirmExit} onCancel={cancelExit} />}
     </>
   );
 }

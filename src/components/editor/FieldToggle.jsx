@@ -4,6 +4,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { GroupedRow } from '@/components/common/GroupedRow';
+import { PHONE_TYPES } from '@/constants/labels';
 import { useColors } from '@/hooks/useColors';
 import { getFieldFullName, getFieldLabel, getFieldValue } from '@/i18n/fieldText';
 import { hasCountryCode } from '@/lib/phoneNumber';
@@ -18,7 +19,11 @@ const FIELD_ICONS = {
   address: 'map-pin',
   url: 'link',
 };
-const MOBILE_LABELS = ['mobile', 'iPhone', 'workMobile'];
+
+function getFieldIcon({ type, item }) {
+  const isMobile = type === 'phone' && PHONE_TYPES.get(item.label)?.includes('CELL');
+  return isMobile ? 'smartphone' : FIELD_ICONS[type];
+}
 
 /** One field of the editor. The whole row is the switch; the native Switch shows its state. */
 export const FieldToggle = memo(function FieldToggle({
@@ -41,7 +46,7 @@ export const FieldToggle = memo(function FieldToggle({
       aria-checked={isSelected}
       aria-label={`${getFieldFullName(t, field)}, ${value}`}
       accessibilityHint={hint}
-      icon={MOBILE_LABELS.includes(field.item?.label) ? 'smartphone' : FIELD_ICONS[field.type]}
+      icon={getFieldIcon(field)}
       accentName={isSelected ? accentName : undefined}
       isFirst={isFirst}
       isLast={isLast}

@@ -19,6 +19,7 @@ const STATUS_APPEARANCES = {
   sending: { icon: 'send', accentName: 'info' },
   failed: { icon: 'alert-circle', accentName: 'danger' },
   neverSynced: { icon: 'watch', accentName: 'info' },
+  resent: { icon: 'send', accentName: 'info' },
   waiting: { icon: 'clock', accentName: 'warning' },
   upToDate: { icon: 'check-circle', accentName: 'success' },
 };

@@ -20,11 +20,11 @@ const BENEFIT_ICONS = { offline: 'wifi-off', noAccount: 'user-x', private: 'lock
 
 /** Welcome: the screen that shows while no contact is stored. */
 export function PickContactScreen() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const colors = useColors();
   const outcome = useContactFlowStore((state) => state.outcome);
   const isShortWindow = useWindowDimensions().height < MIN_ILLUSTRATED_WINDOW_HEIGHT;
-  const notice = getOutcomeNotice(t, outcome);
+  const notice = getOutcomeNotice(i18n, outcome);
 
   return (
     <ScrollingScreen accentName="brand">

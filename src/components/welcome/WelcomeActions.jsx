@@ -11,15 +11,17 @@ export function WelcomeActions() {
   const isDenied = useContactFlowStore((state) => state.outcome?.type === 'denied');
   const chooseContact = useContactFlowStore((state) => state.chooseContact);
   const createContact = useContactFlowStore((state) => state.createContact);
+  const clearOutcome = useContactFlowStore((state) => state.clearOutcome);
+
+  function openSettings() {
+    clearOutcome();
+    links.openSettings();
+  }
 
   if (isDenied) {
     return (
       <>
-        <LabelButton
-          icon="settings"
-          label={t('common.openSettings')}
-          onPress={links.openSettings}
-        />
+        <LabelButton icon="settings" label={t('common.openSettings')} onPress={openSettings} />
         <LabelButton
           variant="outlined"
           label={t('welcome.chooseContact')}

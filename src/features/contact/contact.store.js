@@ -70,8 +70,11 @@ export function createContactStore({ storage }) {
       }
     }
 
-    async function saveProfile(draft) {
+    async function saveProfile(draft, contactId) {
       const { snapshot, profiles } = get();
+      if (snapshot?.id !== contactId) {
+        throw new Error('contactId is no longer the id of the stored contact');
+      }
       // A refresh can finish while the editor is open, so the draft may name removed items.
       const profile = pruneProfile({ ...draft, updatedAt: new Date().toISOString() }, snapshot);
       await writeChanges({ profiles: { ...profiles, [profile.kind]: profile } });
@@ -111,7 +114,7 @@ export function createContactStore({ storage }) {
       loadStatus: 'loading',
 
       loadRecord: () => enqueue(loadRecord),
-      saveProfile: (draft) => enqueue(() => saveProfile(draft)),
+      saveProfile: (draft, contactId) => enqueue(() => saveProfile(draft, contactId)),
       saveLocale: (locale) => enqueue(() => saveLocale(locale)),
       applyRefresh: (snapshot) => enqueue(() => applyRefresh(snapshot)),
       markContactDeleted: () => enqueue(markContactDeleted),

@@ -57,7 +57,7 @@ export function createContactFlowStore({ contacts, contactStore }) {
       });
     }
 
-    // A slow refresh must not block the way to another contact.
+    // Aborts a pending refreshContact, whose result would be for the previous contact.
     function changeContact() {
       if (get().activeFlow === 'refreshContact') {
         abortFlow();

@@ -1,5 +1,5 @@
 import { MAX_CONTACT_BYTES, MAX_CONTACT_ITEMS } from '@/constants/limits';
-import { formatList, getFieldFullName } from '@/i18n/fieldText';
+import { formatList, getFieldFullName, getFieldValue } from '@/i18n/fieldText';
 
 const OUTCOME_APPEARANCES = {
   cancelled: { icon: 'info', accentName: 'info' },
@@ -10,12 +10,29 @@ const OUTCOME_APPEARANCES = {
   saveFailed: { icon: 'alert-circle', accentName: 'danger' },
 };
 
-function getRefreshNotice(t, { hasChanges, removedFields, oversizedKinds }) {
+/** Names each removed field, with its value where another field has the same name. */
+function getRemovedFieldNames({ t, language }, { removedFields, nextFields }) {
+  const names = [...removedFields, ...nextFields].map((field) => getFieldFullName(t, field));
+  return removedFields.map((field, index) => {
+    const name = names[index];
+    const isUnique = names.indexOf(name) === names.lastIndexOf(name);
+    return isUnique
+      ? name
+      : t('fields.withLabel', { type: name, label: getFieldValue(field, language) });
+  });
+}
+
+function getRefreshNotice(i18n, plan) {
+  const { t } = i18n;
+  const { hasChanges, removedFields, addedFields, oversizedKinds } = plan;
   const count = removedFields.length;
   const warnings = [];
   if (count > 0) {
-    const fieldNames = removedFields.map((field) => getFieldFullName(t, field));
-    warnings.push(t('refresh.removedMessage', { count, fields: formatList(t, fieldNames) }));
+    const fields = formatList(t, getRemovedFieldNames(i18n, plan));
+    warnings.push(t('refresh.removedMessage', { count, fields }));
+  }
+  if (count > 0 && addedFields.length > 0) {
+    warnings.push(t('refresh.updated.message'));
   }
   if (oversizedKinds.length > 0) {
     const profileNames = oversizedKinds.map((kind) => t(`pages.${kind}`));
@@ -40,9 +57,10 @@ function getRefreshNotice(t, { hasChanges, removedFields, oversizedKinds }) {
 }
 
 /** Returns the `{ icon, accentName, title, message }` that reports a flow's `outcome`, or null. */
-export function getOutcomeNotice(t, outcome) {
+export function getOutcomeNotice(i18n, outcome) {
+  const { t } = i18n;
   if (outcome?.type === 'refreshed') {
-    return getRefreshNotice(t, outcome.plan);
+    return getRefreshNotice(i18n, outcome.plan);
   }
   const appearance = OUTCOME_APPEARANCES[outcome?.type];
   if (!appearance) {

@@ -71,7 +71,7 @@ async function createSimulation() {
     const contactState = stores.contactStore.getState();
     if (isKilledBeforeSend) stopSync();
     if (!contactState.snapshot) await contactState.replaceContact(snapshot);
-    await contactState.saveProfile(buildProfile(snapshot, fieldTypes, kind));
+    await contactState.saveProfile(buildProfile(snapshot, fieldTypes, kind), snapshot.id);
     if (isKilledBeforeSend) await restartPhone();
   }
 

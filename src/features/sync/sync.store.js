@@ -11,13 +11,11 @@ import {
   hasUnsentChanges,
   isSyncPending,
   startRevision,
+  UNKNOWN_SYNC_RECORD,
 } from '@/lib/syncRecord';
 import { buildCodesMessage } from '@/lib/watchMessage';
 
 const UNPAIRED_LINK = { paired: false, reachable: false, appInstalled: false };
-
-// No payload has the hash '', so a record that is lost to corruption leads to a full resend.
-const UNKNOWN_SYNC_RECORD = { ...EMPTY_SYNC_RECORD, sentHashes: { [SHARE_PAGE]: '' } };
 
 function parseSyncRecord(json) {
   try {
@@ -45,11 +43,17 @@ export function createSyncStore({ watchLink, storage, contactStore, shareCode })
   }
 
   return createStore((set, get) => {
-    async function loadRecord() {
-      if (!isRecordLoaded) {
+    // A read failure defers an automatic sync, whose new sentAt would undo an erase on the watch.
+    async function loadRecord({ isForced }) {
+      try {
         set({ record: parseSyncRecord(await storage.getItem(SYNC_STORAGE_KEY)) });
-        isRecordLoaded = true;
+      } catch (error) {
+        if (!isForced) {
+          throw error;
+        }
+        set({ record: UNKNOWN_SYNC_RECORD });
       }
+      isRecordLoaded = true;
     }
 
     async function writeRecord(record) {
@@ -81,12 +85,14 @@ export function createSyncStore({ watchLink, storage, contactStore, shareCode })
       try {
         const link = await watchLink.getState();
         set({ link });
-        await loadRecord();
+        if (!isRecordLoaded) {
+          await loadRecord({ isForced });
+        }
         await writeRecord(applyLinkAck(get().record, link.ackedSentAt));
 
         // An earlier message may still wait in the native queue after its watch is unpaired.
         const hasRecipient = link.paired || link.lastSentAt !== null;
-        if (hasRecipient && contactStore.getState().loadStatus === 'ready') {
+        if ((isForced || hasRecipient) && contactStore.getState().loadStatus === 'ready') {
           await sendPendingCodes(isForced);
         }
         set({ hasFailed: false });

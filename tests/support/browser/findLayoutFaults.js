@@ -37,7 +37,7 @@ function collectFaults() {
     return node.scrollWidth > node.clientWidth + TOLERANCE;
   }
 
-  function doOverlap(firstNode, secondNode) {
+  function hasOverlap(firstNode, secondNode) {
     const [first, second] = [getBox(firstNode), getBox(secondNode)];
     return (
       !firstNode.contains(secondNode) &&
@@ -60,7 +60,7 @@ function collectFaults() {
     ...nodes.flatMap((node, index) =>
       nodes
         .slice(index + 1)
-        .filter((laterNode) => doOverlap(node, laterNode))
+        .filter((laterNode) => hasOverlap(node, laterNode))
         .map((laterNode) => `overlap: ${getName(node)} and ${getName(laterNode)}`),
     ),
   ];

@@ -61,6 +61,14 @@ export async function pressButton(page, name) {
   await page.getByRole('button', { name, exact: true }).last().click();
 }
 
+export async function openScenario(page, { runSteps, buttons = [], ...options }) {
+  await openPreview(page, options);
+  await runSteps?.(page);
+  for (const buttonName of buttons) {
+    await pressButton(page, buttonName);
+  }
+}
+
 export async function toggleField(page, name) {
   await page.getByRole('switch', { name }).click();
 }

@@ -1,13 +1,13 @@
-import { router, useNavigation, useRoute } from 'expo-router';
+import { useRoute } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { PAGE_NAMES, PROFILE_KINDS } from '@/constants/profiles';
+import { openPage } from '@/features/contact/openPage';
 import { useServices } from '@/providers/ServicesContext';
 
 /** Returns the current page's name and its setter. A `?page=` link or a shortcut selects it. */
 export function useCurrentPage(pageCodes) {
   const { appShortcuts } = useServices();
-  const navigation = useNavigation();
   const route = useRoute();
   const [appliedParams, setAppliedParams] = useState(undefined);
   const [pageName, setPageName] = useState(
@@ -26,20 +26,7 @@ export function useCurrentPage(pageCodes) {
     }
   }
 
-  // A link that arrives over a sheet pushes a second pager. The reset leaves only this one.
-  useEffect(() => {
-    const stackState = navigation.getState();
-    const routeIndex = stackState.routes.findIndex(({ key }) => key === route.key);
-    if (routeIndex > 0) {
-      navigation.reset({ ...stackState, index: 0, routes: [stackState.routes[routeIndex]] });
-    }
-  }, [navigation, route.key]);
-
-  useEffect(
-    () =>
-      appShortcuts.onShortcut((page) => router.dismissTo({ pathname: '/codes', params: { page } })),
-    [appShortcuts],
-  );
+  useEffect(() => appShortcuts.onShortcut(openPage), [appShortcuts]);
 
   return [pageName, setPageName];
 }

@@ -31,7 +31,7 @@ export function useProfileDraft(kind) {
   async function saveDraft() {
     setSaveStatus('saving');
     try {
-      await saveProfile(draft);
+      await saveProfile(draft, snapshot.id);
     } catch {
       setSaveStatus('failed');
       return false;

@@ -1,12 +1,7 @@
-import { SAMPLE_CONTACTS } from '../../dev/sampleContacts';
-import { DEVICES } from '../support/browser/devices';
-import {
-  pressButton,
-  setSwitch,
-  toggleField,
-  TYPICAL_SELECTIONS,
-} from '../support/browser/preview';
-import { ALL_FIELD_TYPES } from '../support/builders';
+import { SAMPLE_CONTACTS } from '../../../dev/sampleContacts';
+import { DEVICES } from './devices';
+import { pressButton, setSwitch, toggleField, TYPICAL_SELECTIONS } from './preview';
+import { ALL_FIELD_TYPES } from '../builders';
 
 const { accented, japanese, noName, veryLarge } = SAMPLE_CONTACTS;
 const selections = TYPICAL_SELECTIONS;
@@ -25,7 +20,7 @@ function defineSync(switches) {
   return { selections, switches, buttons: ['Sync to watch'] };
 }
 
-const LAYOUT_SCENARIOS = Object.entries(DEVICES).flatMap(([deviceName, device]) => {
+const DEVICE_SCENARIOS = Object.entries(DEVICES).flatMap(([deviceName, device]) => {
   const switches = { fontScale: 3.1, language: 'de' };
   return [
     [`layout-${deviceName}`, { device, selections }],
@@ -38,7 +33,7 @@ const LAYOUT_SCENARIOS = Object.entries(DEVICES).flatMap(([deviceName, device]) 
 });
 
 /** Each scenario holds openPreview's options, then `runSteps` and `buttons` to reach its state. */
-export const SCENARIOS = {
+export const STATE_SCENARIOS = {
   welcome: {},
   'welcome-busy': defineWelcome({ contactRead: 'stalls' }),
   'welcome-cancelled': defineWelcome({ systemPicker: 'cancels' }),
@@ -122,8 +117,10 @@ export const SCENARIOS = {
   'error-newer-format': { switches: { storageRead: 'newerFormat' } },
   'error-render': { selections, switches: { pagerRender: 'fails' } },
   'error-unknown-route': { path: '/missing' },
+};
 
-  ...Object.fromEntries(LAYOUT_SCENARIOS),
+export const LAYOUT_SCENARIOS = {
+  ...Object.fromEntries(DEVICE_SCENARIOS),
   'large-text-welcome': { switches: { fontScale: 3.1 } },
   'large-text-dialog': { selections, switches: { fontScale: 3.1 }, buttons: ['Change contact'] },
   'large-text-notice': defineRefresh({ fontScale: 2, contactEdit: 'phoneRemoved' }),
