@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -35,6 +36,13 @@ export function DevPanel({ services }) {
   const { calls } = useStore(callLog);
   const { watch } = services.watchLink;
 
+  function pressBackButton() {
+    setIsOpen(false);
+    if (router.canGoBack()) {
+      router.back();
+    }
+  }
+
   if (!isOpen) {
     return (
       <button className="dev-tab" aria-label="Open dev panel" onClick={() => setIsOpen(true)}>
@@ -57,6 +65,8 @@ export function DevPanel({ services }) {
           ))}
         </section>
       ))}
+      <h2>On the phone</h2>
+      <button onClick={pressBackButton}>Android back button</button>
       <h2>On the watch</h2>
       <button onClick={watch.eraseCodes}>Erase codes</button>{' '}
       <button onClick={watch.reinstallApp}>Reinstall app</button>

@@ -41,7 +41,7 @@ export function CodesHeader({ isCompact }) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   nameArea: { flex: 1 },
   toolbarRow: { flexDirection: 'row', gap: 8 },
 });

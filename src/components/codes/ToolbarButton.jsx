@@ -9,10 +9,6 @@ import { useColors } from '@/hooks/useColors';
 /** An icon button of the toolbar. `badgeLabel` adds a dot, and is read after the name. */
 export function ToolbarButton({ label, icon, onPress, showsLabel, isBusy = false, badgeLabel }) {
   const colors = useColors();
-  const badgeColors = {
-    backgroundColor: colors.accents.warning.color,
-    borderColor: colors.background,
-  };
 
   return (
     <PressableSurface
@@ -29,7 +25,9 @@ export function ToolbarButton({ label, icon, onPress, showsLabel, isBusy = false
     >
       <BusyIcon name={icon} color={colors.mutedForeground} isBusy={isBusy} />
       {showsLabel && <AppText variant="label">{label}</AppText>}
-      {badgeLabel && <View style={[styles.badge, badgeColors]} />}
+      {badgeLabel && (
+        <View style={[styles.badge, { backgroundColor: colors.accents.warning.color }]} />
+      )}
     </PressableSurface>
   );
 }
@@ -40,13 +38,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   labelled: { flex: 1, gap: 8, minHeight: 48, paddingHorizontal: 10, paddingVertical: 4 },
-  badge: {
-    position: 'absolute',
-    top: -2,
-    right: -2,
-    width: 13,
-    height: 13,
-    borderRadius: 7,
-    borderWidth: 2,
-  },
+  badge: { position: 'absolute', top: 5, right: 5, width: 8, height: 8, borderRadius: 4 },
 });

@@ -52,6 +52,12 @@ export const STATE_SCENARIOS = {
     path: '/codes?page=share',
     switches: { storePage: 'unlisted' },
   },
+  'codes-share-failed': {
+    selections,
+    path: '/codes?page=share',
+    switches: { linkOpen: 'fails' },
+    buttons: ['Share Sidecard'],
+  },
   'codes-no-name': { contact: noName, selections: {}, switches: { watchPairing: 'unpaired' } },
   'codes-dense': {
     contact: veryLarge,
@@ -70,6 +76,14 @@ export const STATE_SCENARIOS = {
     contact: veryLarge,
     selections: { both: ALL_FIELD_TYPES },
     path: '/profile/both',
+  },
+  'editor-discard': {
+    selections,
+    async runSteps(page) {
+      await pressButton(page, 'Edit');
+      await toggleField(page, 'Department');
+    },
+    buttons: ['Open dev panel', 'Android back button'],
   },
   'editor-no-name': { contact: noName, selections: {}, buttons: ['Edit'] },
   'editor-save-failed': {
@@ -95,6 +109,17 @@ export const STATE_SCENARIOS = {
   'sync-failed': defineSync({ watchSend: 'fails' }),
   'sync-not-installed': defineSync({ watchApp: 'notInstalled' }),
   'sync-dense': { contact: veryLarge, selections: denseSelections, buttons: ['Sync to watch'] },
+  'sync-resent': {
+    ...defineSync({}),
+    runSteps: (page) => setSwitch(page, 'watchConnection', 'unreachable'),
+  },
+  'sync-not-paired': {
+    selections,
+    async runSteps(page) {
+      await pressButton(page, 'Sync to watch');
+      await setSwitch(page, 'watchPairing', 'unpaired');
+    },
+  },
   'sync-waiting': {
     selections,
     async runSteps(page) {
