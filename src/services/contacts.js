@@ -55,7 +55,7 @@ export const contacts = {
   requestAccess: async () => convertToAccess(await requestPermissionsAsync()),
   /** Resolves to null when the user cancels. */
   pickContactId,
-  /** Resolves to null when the contact is not found, which under limited access means not shared. */
+  /** Resolves to null when the contact is not found or, under limited access, not shared. */
   fetchDetails,
   presentAccessPicker: () => Contact.presentAccessPicker(),
   /** Resolves to whether a contact was created. Without `cancelLabel`, iOS shows English. */
