@@ -32,6 +32,10 @@ export function describeCode(snapshot, profile) {
   };
 }
 
+export function listValidCodes(codesByKind) {
+  return Object.values(codesByKind).filter((code) => code.valid);
+}
+
 /** Returns a function that encodes `payload` on its first call and reuses the matrix afterwards. */
 export function createMatrixGetter(payload) {
   let matrix;

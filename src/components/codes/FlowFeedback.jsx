@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/codes/ToastHost';
 import { ConfirmationDialog } from '@/components/common/ConfirmationDialog';
 import { FlowPromptDialog } from '@/components/common/FlowPromptDialog';
+import { useOpenAccessSettings } from '@/features/contact/hooks/useOpenAccessSettings';
 import { getOutcomeNotice } from '@/features/contact/outcomeNotice';
-import { useServices } from '@/providers/ServicesContext';
 import { useContactFlowStore } from '@/providers/StoresContext';
 
 /** Shows the questions and the outcome of Refresh contact and Change contact. */
 export function FlowFeedback() {
   const { t, i18n } = useTranslation();
-  const { links } = useServices();
+  const openSettings = useOpenAccessSettings();
   const outcome = useContactFlowStore((state) => state.outcome);
   const clearOutcome = useContactFlowStore((state) => state.clearOutcome);
 
@@ -25,11 +25,6 @@ export function FlowFeedback() {
     }
     clearOutcome();
   }, [clearOutcome, i18n, outcome]);
-
-  function openSettings() {
-    clearOutcome();
-    links.openSettings();
-  }
 
   if (outcome?.type === 'denied') {
     return (

@@ -1,22 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { LabelButton } from '@/components/common/LabelButton';
-import { useServices } from '@/providers/ServicesContext';
+import { useOpenAccessSettings } from '@/features/contact/hooks/useOpenAccessSettings';
 import { useContactFlowStore } from '@/providers/StoresContext';
 
 export function WelcomeActions() {
   const { t } = useTranslation();
-  const { links } = useServices();
   const isBusy = useContactFlowStore((state) => state.activeFlow !== null);
   const isDenied = useContactFlowStore((state) => state.outcome?.type === 'denied');
   const chooseContact = useContactFlowStore((state) => state.chooseContact);
   const createContact = useContactFlowStore((state) => state.createContact);
-  const clearOutcome = useContactFlowStore((state) => state.clearOutcome);
-
-  function openSettings() {
-    clearOutcome();
-    links.openSettings();
-  }
+  const openSettings = useOpenAccessSettings();
 
   if (isDenied) {
     return (

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { SHARE_PAGE } from '@/constants/profiles';
 import { SYNC_STORAGE_KEY } from '@/constants/storageKeys';
+import { listValidCodes } from '@/lib/code';
 import { hashText } from '@/lib/hash';
 import { createSerialQueue } from '@/lib/serialQueue';
 import { parseRecord, serializeRecord, syncRecordSchema } from '@/lib/storageFormat';
@@ -31,7 +32,7 @@ export function createSyncStore({ watchLink, storage, contactStore, shareCode })
   let isRecordLoaded = false;
 
   function getValidCodes() {
-    return Object.values(contactStore.getState().codes).filter((code) => code.valid);
+    return listValidCodes(contactStore.getState().codes);
   }
 
   function computeHashes() {
@@ -123,7 +124,8 @@ export function createSyncStore({ watchLink, storage, contactStore, shareCode })
         watchLink.onStateChange(syncChanges),
         watchLink.onMessage(({ type }) => console.info(`Received watch message "${type}"`)),
       ];
-      handleCodesChange();
+      // The first sync follows from the contact store's load, whether it succeeds or fails.
+      set({ hashes: computeHashes() });
       return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     }
 

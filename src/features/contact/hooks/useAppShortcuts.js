@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listValidCodes } from '@/lib/code';
 import { useServices } from '@/providers/ServicesContext';
 import { useContactStore } from '@/providers/StoresContext';
 
@@ -14,9 +15,10 @@ export function useAppShortcuts() {
   useEffect(() => {
     if (isReady) {
       appShortcuts.setShortcuts(
-        Object.values(codes)
-          .filter((code) => code.valid)
-          .map(({ profileKind }) => ({ pageName: profileKind, title: t(`pages.${profileKind}`) })),
+        listValidCodes(codes).map(({ profileKind }) => ({
+          pageName: profileKind,
+          title: t(`pages.${profileKind}`),
+        })),
       );
     }
   }, [appShortcuts, codes, isReady, t]);
