@@ -27,6 +27,16 @@ test.each([
   expect(await decodeMatrix(encodeQrMatrix(text))).toMatchObject({ text, hasECI });
 });
 
+// Each byte count is the capacity of a version, so an overestimated minVersion fails here first.
+test.each([
+  [14, 21],
+  [213, 57],
+  [1452, 141],
+  [2188, 153],
+])('uses the smallest version for %i bytes, which is %i modules wide', (byteCount, moduleCount) => {
+  expect(encodeQrMatrix('a'.repeat(byteCount))).toHaveLength(moduleCount);
+});
+
 test('starts at the finder pattern, without a quiet zone', () => {
   expect(encodeQrMatrix('a')[0].slice(0, 8)).toEqual([1, 1, 1, 1, 1, 1, 1, 0]);
 });
