@@ -10,6 +10,7 @@ import { createFakeServices } from './createFakeServices';
 import { DevPanel } from './preview/DevPanel';
 import { PreviewPager } from './preview/PreviewPager';
 import { recordCall, switches } from './preview/previewStores';
+import { SheetMarker } from './preview/SheetMarker';
 import { simulateFontScale } from './preview/simulateFontScale';
 import { simulateLanguage } from './preview/simulateLanguage';
 
@@ -27,6 +28,7 @@ function PreviewRoot() {
   return (
     <>
       <App services={services} />
+      <SheetMarker />
       <DevPanel services={services} />
     </>
   );

@@ -48,26 +48,34 @@ input[role='switch'] {
   display: none;
 }
 
-/* The router shows a form sheet as a full page in a browser. This draws it as a sheet. */
-div:has(> div > div > [data-testid='sheet']) {
-  top: auto !important;
-  max-width: 600px;
-  max-height: calc(100% - env(safe-area-inset-top) - 10px);
-  margin: 0 auto;
-  overflow: hidden;
-  border-radius: 26px 26px 0 0;
-  box-shadow: 0 0 0 200vmax rgb(0 0 0 / 68%);
+/* React Native shrinks text below its longest word. Icons, which are aria-hidden, do not shrink. */
+[dir='auto']:not([aria-hidden]) {
+  min-width: 0;
 }
 
-div:has(> div > [data-testid='sheet']),
-div:has(> [data-testid='sheet']) {
-  flex-basis: auto !important;
-}
+/* The router shows a form sheet as a full page in a browser. This draws it as a sheet. The
+   selector matches the screens of the stack. */
+#root:has(#sheet-marker) > div > div > div {
+  &:last-child {
+    top: auto !important;
+    max-width: 600px;
+    max-height: calc(100% - env(safe-area-inset-top) - 10px);
+    margin: 0 auto;
+    overflow: hidden;
+    border-radius: 26px 26px 0 0;
+    box-shadow: 0 0 0 200vmax rgb(0 0 0 / 68%);
+  }
 
-div:has(+ div > div > div > [data-testid='sheet']) {
-  display: flex !important;
-}
+  &:last-child > div,
+  &:last-child > div > div {
+    flex-basis: auto !important;
+  }
 
-div:has(+ div > div > div > [data-testid='sheet']) * {
-  pointer-events: none !important;
+  &:nth-last-child(2) {
+    display: flex !important;
+  }
+
+  &:nth-last-child(2) * {
+    pointer-events: none !important;
+  }
 }

@@ -5,7 +5,7 @@ import { CATALOGUES } from '@/i18n/catalogues';
 import { DEVICES } from '../support/browser/devices';
 import { findLayoutFaults } from '../support/browser/findLayoutFaults';
 import { openPreview, openScenario, test } from '../support/browser/preview';
-import { scanCode } from '../support/browser/scanCode';
+import { locateCode, scanCode } from '../support/browser/scanCode';
 import { STATE_SCENARIOS } from '../support/browser/scenarios';
 import { ALL_FIELD_TYPES } from '../support/builders';
 
@@ -14,7 +14,7 @@ const selections = { work: ALL_FIELD_TYPES };
 test('the code is 332 points wide on a 390-point phone', async ({ page }) => {
   await openPreview(page, { selections });
 
-  await expect(page.getByRole('img')).toHaveCSS('width', '332px');
+  await expect(locateCode(page)).toHaveCSS('width', '332px');
 });
 
 test('the field chips end in the count of those that do not fit', async ({ page }) => {

@@ -4,8 +4,14 @@ import { CATALOGUES } from '@/i18n/catalogues';
 
 import { DEVICES } from '../support/browser/devices';
 import { findLayoutFaults } from '../support/browser/findLayoutFaults';
-import { openPreview, pressButton, test, TYPICAL_SELECTIONS } from '../support/browser/preview';
-import { scanCode } from '../support/browser/scanCode';
+import {
+  openPreview,
+  pressButton,
+  test,
+  TYPICAL_SELECTIONS,
+  waitForStableLayout,
+} from '../support/browser/preview';
+import { locateCode, scanCode } from '../support/browser/scanCode';
 
 const FONT_SCALES = [1, 2, 3.1];
 const LANGUAGES = ['en', 'de', 'ja'];
@@ -29,7 +35,7 @@ async function expectInstructionAboveIndicator(page) {
 }
 
 async function expectCodeInFirstSegment(page, { width, height, insets, hinge }) {
-  const code = await page.getByRole('img').boundingBox();
+  const code = await locateCode(page).boundingBox();
   const right = hinge === 'vertical' ? width / 2 - HINGE_HALF_THICKNESS : width - insets.right;
   const bottom =
     hinge === 'horizontal' ? height / 2 - HINGE_HALF_THICKNESS : height - insets.bottom;
@@ -53,20 +59,37 @@ for (const { deviceName, fontScale, language } of CONFIGURATIONS) {
   };
 
   test.describe(`${deviceName} at font scale ${fontScale} in ${language}`, () => {
-    test('the code scans, square, inside the safe area and one segment', async ({ page }) => {
+    test('the code scans', async ({ page }) => {
       await openPreview(page, options);
 
       expect((await scanCode(page)).text).toContain('FN:Ana Rivera');
+    });
+
+    test('the code is a square inside the safe area of one segment', async ({ page }) => {
+      await openPreview(page, options);
+
+      await locateCode(page).scrollIntoViewIfNeeded();
+      await waitForStableLayout(page);
+
       await expectCodeInFirstSegment(page, device);
     });
 
-    test('check 12: nothing overlaps or is clipped on any page or screen', async ({ page }) => {
+    test('check 12: the instruction is above the indicator on every page', async ({ page }) => {
+      await openPreview(page, options);
+
+      for (const name of Object.values(text.pages)) {
+        await page.getByRole('tab', { name }).click();
+        await waitForStableLayout(page);
+        await expectInstructionAboveIndicator(page);
+      }
+    });
+
+    test('nothing overlaps or is clipped on any page or screen', async ({ page }) => {
       await openPreview(page, options);
 
       for (const [pageName, name] of Object.entries(text.pages)) {
         await page.getByRole('tab', { name }).click();
         await expectNoLayoutFaults(page, pageName);
-        await expectInstructionAboveIndicator(page);
       }
 
       await page.getByRole('tab', { name: text.pages.both }).click();

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { SAMPLE_CONTACTS } from '../../dev/sampleContacts';
 import { openPreview, pressButton, test, toggleField } from '../support/browser/preview';
-import { scanCode } from '../support/browser/scanCode';
+import { locateCode, scanCode } from '../support/browser/scanCode';
 import { ALL_FIELD_TYPES, buildContactOfPayloadSize } from '../support/builders';
 import { parseVCard } from '../support/parseVCard';
 
@@ -17,7 +17,7 @@ async function createWorkCode(page) {
   await toggleField(page, 'Name');
   await toggleField(page, 'Company');
   await pressButton(page, 'Save');
-  await page.getByRole('img').waitFor();
+  await locateCode(page).waitFor();
 }
 
 test('check 5: a screenshot of the code holds only the name and the company', async ({ page }) => {

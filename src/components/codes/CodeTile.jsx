@@ -46,10 +46,7 @@ export function CodeTile({ pageName, code, codeSize }) {
         { backgroundColor: colors.codeBackground, outlineColor: colors.border },
       ]}
     >
-      <View
-        aria-hidden
-        style={[StyleSheet.absoluteFill, styles.clip, { borderRadius: shape.borderRadius }]}
-      >
+      <View style={[StyleSheet.absoluteFill, styles.clip, { borderRadius: shape.borderRadius }]}>
         <MatrixImage matrix={matrix} size="100%" />
       </View>
     </View>

@@ -23,6 +23,6 @@ export function AppText({ variant = 'body', isMuted, isCentered, style, ...textP
 
 const styles = StyleSheet.create({
   // Lets text wrap inside a row instead of overflowing it.
-  text: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
+  text: { flexShrink: 1, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

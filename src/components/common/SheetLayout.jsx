@@ -18,11 +18,7 @@ export function SheetLayout({ title, children }) {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, GUTTER);
 
   return (
-    <ScrollView
-      testID="sheet"
-      nestedScrollEnabled
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-    >
+    <ScrollView nestedScrollEnabled contentContainerStyle={[styles.content, { paddingBottom }]}>
       <View style={styles.header}>
         <AppText role="heading" variant="title">
           {title}
